@@ -1,0 +1,9 @@
+module.exports = {
+  // nativewind/babel also adds the react-native-worklets plugin.
+  presets: ['module:@react-native/babel-preset', 'nativewind/babel'],
+  plugins: [
+    // zod uses `export * as`, which the React Native preset does not transform.
+    '@babel/plugin-transform-export-namespace-from',
+    ['module-resolver', {alias: {'@': './src'}}],
+  ],
+};

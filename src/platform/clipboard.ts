@@ -1,0 +1,3 @@
+export interface ClipboardAdapter {
+  copyText(text: string): void;
+}

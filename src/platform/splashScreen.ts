@@ -1,0 +1,3 @@
+export interface SplashScreenAdapter {
+  hide(): Promise<void>;
+}
