@@ -1,0 +1,34 @@
+"""Converts the provider's upper-case text to display case."""
+
+import re
+
+from addresses.vocabulary import DIRECTIONALS
+
+UPPER_CASE_WORDS = DIRECTIONALS | {"US", "SR", "CR", "FM", "IH", "AFB", "JFK", "MLK", "II", "III"}
+LOWER_CASE_WORDS = frozenset({"OF", "THE", "AND", "AT", "ON", "IN", "BY", "DE", "DEL", "DU"})
+
+
+def format_name(name: str) -> str:
+    """Formats a street or a city: "E MCKINLEY AVE NW" becomes "E McKinley Ave NW"."""
+    words = name.upper().split()
+    return " ".join(
+        word.lower()
+        if word in LOWER_CASE_WORDS and 0 < index < len(words) - 1
+        else re.sub(r"[\w']+", lambda part: _format_word(part[0]), word)
+        for index, word in enumerate(words)
+    )
+
+
+def format_address_line(house_number: str, street: str) -> str:
+    return f"{house_number.upper()} {format_name(street)}"
+
+
+def _format_word(word: str) -> str:
+    if re.fullmatch(r"\d+(ST|ND|RD|TH)", word):
+        return word.lower()
+    # A digit or a doubled letter marks a route: "A1A", "County Rd MM".
+    if word in UPPER_CASE_WORDS or re.search(r"\d|^(.)\1$", word):
+        return word
+    if prefixed_name := re.fullmatch(r"(MC|[ODL]')(.{2,})", word):
+        return prefixed_name[1].capitalize() + prefixed_name[2].capitalize()
+    return word.capitalize()
