@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from rest_framework.routers import SimpleRouter
 
-urlpatterns: list[URLPattern] = []
+from backups.views import SnapshotViewSet
+
+router = SimpleRouter(trailing_slash=False)
+router.register("snapshots", SnapshotViewSet, basename="snapshot")
+
+urlpatterns = router.urls

@@ -32,7 +32,6 @@ class ErrorCode(TextChoices):
     STALE_TARGET_PIN = "stale_target_pin"
     DAILY_LIMIT_REACHED = "daily_limit_reached"
 
-    UNSUPPORTED_SCHEMA_VERSION = "unsupported_schema_version"
     TOO_MANY_PLACES = "too_many_places"
 
 

@@ -98,7 +98,7 @@ DATABASES["default"]["OPTIONS"] = {
 
 STORAGES = {
     "default": {
-        "BACKEND": "django.core.files.storage.FileSystemStorage",
+        "BACKEND": "backups.storage.DurableFileSystemStorage",
         "OPTIONS": {
             "location": env.str("SNAPSHOT_DIRECTORY"),
             "file_permissions_mode": 0o600,
@@ -141,6 +141,10 @@ CELERY_BEAT_SCHEDULE = {
     "delete-expired-credentials": {
         "task": "accounts.tasks.delete_expired_credentials",
         "schedule": crontab(minute="10"),
+    },
+    "delete-orphaned-files": {
+        "task": "backups.tasks.delete_orphaned_files",
+        "schedule": crontab(minute="40"),
     },
 }
 
