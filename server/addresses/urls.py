@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from addresses.views import SearchViewSet
+
+urlpatterns = [path("search", SearchViewSet.as_view({"get": "search"}))]

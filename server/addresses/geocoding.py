@@ -1,0 +1,47 @@
+"""Runs a request plan, and discards what the provider matched too loosely."""
+
+from collections.abc import Callable
+from dataclasses import dataclass, field
+
+from addresses.census import MAX_MATCH_COUNT
+from addresses.matches import AddressMatch
+from addresses.normalization import build_number_key
+from addresses.parsing.house_numbers import simplify_house_number
+from addresses.parsing.query import ParsedQuery
+from addresses.request_plan import plan_requests
+
+
+@dataclass(frozen=True)
+class GeocodingResult:
+    query: ParsedQuery
+    matches: list[AddressMatch] = field(default_factory=list)
+    is_truncated: bool = False
+
+
+def geocode_queries(
+    queries: list[ParsedQuery], get_matches: Callable[[str], list[AddressMatch]]
+) -> GeocodingResult:
+    """Stops at the first batch with matches, unless the provider truncated them."""
+    result = GeocodingResult(queries[0])
+    for batch in plan_requests(queries):
+        if result.matches and not (result.is_truncated and batch.query == result.query):
+            break
+        responses = [get_matches(address) for address in batch.addresses]
+        matches = [
+            match
+            for response in responses
+            for match in response
+            if _is_acceptable(match, batch.query)
+        ]
+        if matches:
+            is_truncated = any(len(response) >= MAX_MATCH_COUNT for response in responses)
+            result = GeocodingResult(batch.query, result.matches + matches, is_truncated)
+    return result
+
+
+def _is_acceptable(match: AddressMatch, query: ParsedQuery) -> bool:
+    """The provider treats both the state and the house number as hints."""
+    return match.state_code == query.state_code and build_number_key(match.house_number) in {
+        build_number_key(query.house_number),
+        simplify_house_number(query.house_number),
+    }

@@ -1,0 +1,57 @@
+"""The cities and ZIP codes of each state, from the `zipcodes` package."""
+
+from bisect import bisect_left
+from collections import Counter, defaultdict
+from functools import cache
+from itertools import takewhile
+
+import zipcodes
+
+from addresses.normalization import build_name_key, build_prefix_key, fold_text
+
+
+class StateLocalities:
+    def __init__(self, state_code: str) -> None:
+        self.state_code = state_code
+        records = zipcodes.filter_by(state=state_code)
+        self._postcodes = sorted(record["zip_code"] for record in records)
+        self._postcode_counts_by_city = Counter(fold_text(record["city"]) for record in records)
+        # A neighborhood, township or abbreviation maps to the postal cities that serve it.
+        self._postal_cities_by_key: defaultdict[str, set[str]] = defaultdict(set)
+        for record in records:
+            aliases = record["acceptable_cities"] + record["unacceptable_cities"]
+            for name in [record["city"], *aliases]:
+                self._postal_cities_by_key[build_name_key(name)].add(fold_text(record["city"]))
+        self._name_keys = sorted(self._postal_cities_by_key)
+        self._postal_city_by_key = {
+            build_name_key(city): city for city in self._postcode_counts_by_city
+        }
+
+    def has_postcode_prefix(self, prefix: str) -> bool:
+        return bool(_filter_by_prefix(self._postcodes, prefix))
+
+    def has_city(self, name: str) -> bool:
+        return build_name_key(name) in self._postal_cities_by_key
+
+    def has_postal_city(self, name: str) -> bool:
+        return build_name_key(name) in self._postal_city_by_key
+
+    def complete_city(self, partial_name: str) -> list[str]:
+        """Returns the postal cities that `partial_name` begins or is an alias of, largest first."""
+        cities = self._postal_cities_by_key.get(build_name_key(partial_name))
+        if cities is None:
+            keys = _filter_by_prefix(self._name_keys, build_prefix_key(partial_name))
+            cities = {city for key in keys if (city := self._postal_city_by_key.get(key))} or {
+                city for key in keys for city in self._postal_cities_by_key[key]
+            }
+        return sorted(cities, key=lambda city: (-self._postcode_counts_by_city[city], city))
+
+
+@cache
+def get_state_localities(state_code: str) -> StateLocalities:
+    return StateLocalities(state_code)
+
+
+def _filter_by_prefix(sorted_values: list[str], prefix: str) -> list[str]:
+    start_index = bisect_left(sorted_values, prefix)
+    return list(takewhile(lambda value: value.startswith(prefix), sorted_values[start_index:]))

@@ -1,0 +1,94 @@
+"""Turns typed or pasted text into the addresses that it may mean."""
+
+from dataclasses import dataclass, replace
+
+from addresses.localities import StateLocalities, get_state_localities
+from addresses.parsing.cities import split_street_and_city
+from addresses.parsing.house_numbers import split_at_house_number
+from addresses.parsing.postcodes import POSTCODE_LENGTH, extract_postcode
+from addresses.parsing.streets import is_whole_street
+from addresses.parsing.tokens import Token, join_words, tokenize_query
+from addresses.parsing.typed_states import find_address_ends, find_state_start
+from addresses.parsing.units import extract_units, format_unit
+from addresses.states import find_state_code
+from addresses.vocabulary import FULL_WORDS, PRIMARY_SUFFIXES
+
+
+@dataclass(frozen=True)
+class ParsedQuery:
+    """One interpretation of a query. Address parts are upper case, and "" when absent."""
+
+    house_number: str
+    street: str
+    city: str
+    state_code: str
+    postcode_prefix: str
+    unit_number: str
+    ignored_text: str
+    has_whole_street: bool
+
+    @property
+    def has_locality(self) -> bool:
+        return bool(self.city or self.postcode_prefix)
+
+
+def parse_query(query: str, state_code: str) -> list[ParsedQuery]:
+    """Returns interpretations, the most likely first; none without a house number and a street."""
+    parts = split_at_house_number(tokenize_query(query))
+    if parts is None:
+        return []
+    leading_tokens, house_number, tokens = parts
+    localities = get_state_localities(state_code)
+    _, leading_unit = extract_units(leading_tokens, has_street=False)
+    tokens, unit = extract_units(tokens, has_street=True)
+    tokens, postcode = extract_postcode(tokens, localities)
+    if not tokens:
+        return []
+
+    is_local_postcode = bool(postcode) and localities.has_postcode_prefix(postcode)
+    is_ignored_postcode = len(postcode) == POSTCODE_LENGTH and not is_local_postcode
+    interpretations = []
+    for end_index in find_address_ends(tokens, localities):
+        ignored_words = _list_other_states(tokens, end_index, localities)
+        ignored_text = " ".join(
+            [*ignored_words, postcode] if is_ignored_postcode else ignored_words
+        )
+        for split in split_street_and_city(tokens[:end_index], localities):
+            interpretation = ParsedQuery(
+                house_number=house_number,
+                street=join_words(split.street),
+                city=join_words(split.city),
+                state_code=state_code,
+                postcode_prefix=postcode if is_local_postcode else "",
+                unit_number=format_unit(unit + split.unit or leading_unit),
+                ignored_text=ignored_text,
+                has_whole_street=is_whole_street(split.street),
+            )
+            interpretations += [interpretation, *_complete_suffix(interpretation)]
+    return list(dict.fromkeys(interpretations))
+
+
+def _list_other_states(
+    tokens: list[Token], end_index: int, localities: StateLocalities
+) -> list[str]:
+    """Returns, as typed, the words after `end_index` that name a state other than the selected."""
+    words: list[str] = []
+    while len(tokens) > end_index:
+        start_index = find_state_start(tokens)
+        tokens, state_tokens = tokens[:start_index], tokens[start_index:]
+        if find_state_code(join_words(state_tokens)) != localities.state_code:
+            words[:0] = [token.typed_text for token in state_tokens]
+    return words
+
+
+def _complete_suffix(query: ParsedQuery) -> list[ParsedQuery]:
+    """Reads "Main Stre" as Main St, so that results persist while the suffix is being typed."""
+    name, _, last_word = query.street.rpartition(" ")
+    if not name or query.has_whole_street or query.has_locality:
+        return []
+    suffixes = [
+        suffix
+        for suffix in PRIMARY_SUFFIXES
+        if FULL_WORDS.get(suffix, suffix).startswith(last_word)
+    ]
+    return [replace(query, street=f"{name} {suffixes[0]}")] if len(suffixes) == 1 else []

@@ -1,0 +1,76 @@
+"""Rules about the shape of a street. `tokens` always starts after the house number."""
+
+import re
+
+from addresses.parsing.tokens import Token
+from addresses.states import find_state_code
+from addresses.vocabulary import (
+    DIRECTIONALS,
+    PRIMARY_SUFFIXES,
+    ROUTE_QUALIFIERS,
+    ROUTE_WORDS,
+    SUFFIXES,
+)
+
+_ROUTE_PREFIX_WORDS = DIRECTIONALS | ROUTE_QUALIFIERS | ROUTE_WORDS | {"RD", "AVE"}
+_STREET_ENDING_WORDS = DIRECTIONALS | ROUTE_WORDS | SUFFIXES
+
+
+def has_street_name(tokens: list[Token]) -> bool:
+    return any(token.abbreviation not in DIRECTIONALS for token in tokens)
+
+
+def ends_with_suffix(tokens: list[Token]) -> bool:
+    """Disregards a trailing directional."""
+    words = [token.abbreviation for token in tokens[1:] if token.abbreviation not in DIRECTIONALS]
+    return bool(words) and words[-1] in SUFFIXES
+
+
+def requires_route_number(tokens: list[Token]) -> bool:
+    """True for "County Rd", "N US Hwy" and "OH", which are not streets without a number."""
+    return (
+        has_street_name(tokens)
+        and all(
+            token.abbreviation in _ROUTE_PREFIX_WORDS
+            or (find_state_code(token.word) and tokens[-1].abbreviation not in {"RD", "AVE"})
+            for token in tokens
+        )
+        and tokens[-1].abbreviation not in DIRECTIONALS
+    )
+
+
+def accepts_route_number(tokens: list[Token]) -> bool:
+    return bool(tokens) and (
+        tokens[-1].abbreviation in ROUTE_WORDS or requires_route_number(tokens)
+    )
+
+
+def find_street_end(tokens: list[Token]) -> int | None:
+    """Returns the index after a street that ends in a primary suffix or a route number."""
+    ending_indexes = (
+        index for index in reversed(range(1, len(tokens))) if _ends_street(tokens, index)
+    )
+    ending_index = next(ending_indexes, None)
+    if ending_index is None:
+        return None
+    end_index = ending_index + 1
+    while end_index < len(tokens) and tokens[end_index].abbreviation in _STREET_ENDING_WORDS:
+        end_index += 1
+    return end_index
+
+
+def is_whole_street(tokens: list[Token]) -> bool:
+    return ends_with_suffix(tokens) or find_street_end(tokens) is not None or tokens[-1].has_digit
+
+
+def _ends_street(tokens: list[Token], index: int) -> bool:
+    token, preceding_tokens = tokens[index], tokens[:index]
+    if token.abbreviation in PRIMARY_SUFFIXES:
+        # After a directional alone, the word may begin the name: "W St Clair", "N Avenue 54".
+        return has_street_name(preceding_tokens) or index == len(tokens) - 1
+    if token.abbreviation in DIRECTIONALS:
+        # A grid street: "S 400 E".
+        return tokens[index - 1].word.isdigit() and not has_street_name(tokens[: index - 1])
+    if token.has_digit:
+        return accepts_route_number(preceding_tokens)
+    return bool(re.fullmatch(r"(.)\1?", token.word)) and requires_route_number(preceding_tokens)
