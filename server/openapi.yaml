@@ -67,6 +67,7 @@ paths:
           application/json:
             schema:
               $ref: '#/components/schemas/CodeRequest'
+        required: true
       responses:
         '202':
           description: No response body
@@ -140,6 +141,7 @@ paths:
           application/json:
             schema:
               $ref: '#/components/schemas/CodeVerification'
+        required: true
       responses:
         '200':
           content:
@@ -208,6 +210,7 @@ paths:
           application/json:
             schema:
               $ref: '#/components/schemas/ContributionRequest'
+        required: true
       security:
       - sessionToken: []
       responses:
@@ -461,6 +464,7 @@ paths:
           application/json:
             schema:
               $ref: '#/components/schemas/SnapshotUpload'
+        required: true
       security:
       - sessionToken: []
       responses:
@@ -580,10 +584,28 @@ components:
     CodeRequest:
       type: object
       description: A request body. An unknown field is an error.
+      properties:
+        email:
+          type: string
+          format: email
+          maxLength: 254
+      required:
+      - email
       additionalProperties: false
     CodeVerification:
       type: object
       description: A request body. An unknown field is an error.
+      properties:
+        email:
+          type: string
+          format: email
+          maxLength: 254
+        code:
+          type: string
+          pattern: ^[0-9]{6}$
+      required:
+      - code
+      - email
       additionalProperties: false
     CommunityPin:
       type: object
@@ -618,6 +640,33 @@ components:
     ContributionRequest:
       type: object
       description: A request body. An unknown field is an error.
+      properties:
+        placeKey:
+          type: string
+          maxLength: 300
+          minLength: 1
+        lat:
+          type: number
+          format: double
+          maximum: 90
+          minimum: -90
+        lon:
+          type: number
+          format: double
+          maximum: 180
+          minimum: -180
+        label:
+          type: string
+          nullable: true
+          maxLength: 60
+        targetPinId:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - lat
+      - lon
+      - placeKey
       additionalProperties: false
     ErrorCode:
       enum:
@@ -782,6 +831,15 @@ components:
     SnapshotUpload:
       type: object
       description: A request body. An unknown field is an error.
+      properties:
+        installationId:
+          type: string
+          maxLength: 64
+        payload:
+          $ref: '#/components/schemas/BackupPayload'
+      required:
+      - installationId
+      - payload
       additionalProperties: false
   securitySchemes:
     sessionToken:

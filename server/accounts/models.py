@@ -45,6 +45,10 @@ class User(AbstractBaseUser, PermissionsMixin):
             ),
         )
 
+    def __str__(self) -> str:
+        # The admin's change log stores this text, and it outlives the account.
+        return f"Account {self.id}"
+
 
 class Session(models.Model):
     """One sign-in on one phone. A token is valid only while its session row exists."""

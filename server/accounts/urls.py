@@ -1,3 +1,10 @@
-from django.urls import URLPattern
+from django.urls import path
+from rest_framework.routers import SimpleRouter
 
-urlpatterns: list[URLPattern] = []
+from accounts.views import AccountViewSet, SessionViewSet, SignInViewSet
+
+router = SimpleRouter(trailing_slash=False)
+router.register("auth", SignInViewSet, basename="sign-in")
+router.register("auth", SessionViewSet, basename="session")
+
+urlpatterns = [*router.urls, path("account", AccountViewSet.as_view({"delete": "destroy"}))]

@@ -1,11 +1,11 @@
 from typing import Any
 
-from drf_spectacular.extensions import OpenApiSerializerExtension
-from drf_spectacular.openapi import AutoSchema
-from drf_spectacular.utils import Direction, OpenApiParameter, OpenApiResponse
+from drf_spectacular.generators import SchemaGenerator
+from drf_spectacular.utils import OpenApiParameter, OpenApiResponse
 from rest_framework import serializers
 
 from common.errors import ErrorCode
+from common.serializers import StrictSerializer
 
 ERROR_DESCRIPTIONS = {
     400: "The request is invalid.",
@@ -41,9 +41,12 @@ def describe_errors(*status_codes: int) -> dict[int, OpenApiResponse]:
     }
 
 
-class StrictSerializerExtension(OpenApiSerializerExtension):
-    target_class = "common.serializers.StrictSerializer"
-    match_subclasses = True
-
-    def map_serializer(self, auto_schema: AutoSchema, direction: Direction) -> dict[str, Any]:
-        return {**super().map_serializer(auto_schema, direction), "additionalProperties": False}
+def forbid_unknown_properties(
+    result: dict[str, Any], generator: SchemaGenerator, **kwargs: Any
+) -> dict[str, Any]:
+    """A postprocessing hook that documents the behavior of each StrictSerializer."""
+    for name, schema in result["components"]["schemas"].items():
+        component = generator.registry[name, "schemas"]
+        if isinstance(component.object, StrictSerializer):
+            schema["additionalProperties"] = False
+    return result

@@ -7,7 +7,7 @@ from rest_framework.request import Request
 
 
 class StrictSerializer(serializers.Serializer[Any]):
-    """A request body that rejects unknown fields instead of ignoring them."""
+    """A request body. An unknown field is an error."""
 
     def to_internal_value(self, data: Any) -> Any:
         if isinstance(data, Mapping):

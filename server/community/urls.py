@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from community.views import ContributionViewSet, PinViewSet
+
+urlpatterns = [
+    path("pins", PinViewSet.as_view({"get": "retrieve"})),
+    path("contributions", ContributionViewSet.as_view({"post": "create"})),
+]

@@ -9,8 +9,11 @@ import development.environment
 
 # isort: split
 from config.setting_groups.base import *
+from config.setting_groups.base import INSTALLED_APPS
 
 if os.environ.get("REDIS_URL"):
     from config.setting_groups.redis import *
 else:
     from development.in_process_settings import *  # type: ignore[assignment]
+
+INSTALLED_APPS = [*INSTALLED_APPS, "development"]

@@ -1,0 +1,29 @@
+from typing import Any
+
+from django.core.management import BaseCommand, CommandParser, call_command
+
+from development.databases import create_database_if_absent
+from development.seeding import SEED, seed_accounts, seed_pins
+
+
+class Command(BaseCommand):
+    help = (
+        "Creates the database if it is absent, migrates it, and adds test logins and sample pins."
+    )
+    requires_system_checks = []
+
+    def add_arguments(self, parser: CommandParser) -> None:
+        parser.add_argument("--no-seed", action="store_true", help="Add no logins or pins.")
+
+    def handle(self, *args: Any, **options: Any) -> None:
+        create_database_if_absent()
+        call_command("migrate", verbosity=0)
+        if options["no_seed"]:
+            return
+
+        seed_accounts()
+        self.stdout.write(f"Test logins: {', '.join(SEED['testLogins'])}")
+        self.stdout.write("Admin login: {email} / {password}".format(**SEED["operator"]))
+        self.stdout.write("Sample addresses with a community pin:")
+        for address in seed_pins():
+            self.stdout.write(f"  {address}")
