@@ -1,0 +1,41 @@
+import dayjs from 'dayjs';
+
+function countDaysSince(timestamp: string): number {
+  return dayjs().startOf('day').diff(dayjs(timestamp).startOf('day'), 'day');
+}
+
+/** "8:12 AM" */
+export function formatTime(timestamp: string): string {
+  return dayjs(timestamp).format('h:mm A');
+}
+
+/** "Jan 6", or "Dec 18, 2026" in another year. */
+export function formatDate(timestamp: string): string {
+  const date = dayjs(timestamp);
+  return date.format(date.isSame(dayjs(), 'year') ? 'MMM D' : 'MMM D, YYYY');
+}
+
+/** "Jan 6, 2:15 PM" */
+export function formatDateTime(timestamp: string): string {
+  return `${formatDate(timestamp)}, ${formatTime(timestamp)}`;
+}
+
+/** "Today, 7:02 AM", "Yesterday, 6:48 AM" or "Jan 5, 7:15 AM" */
+export function formatRelativeDateTime(timestamp: string): string {
+  const dayName = ['Today', 'Yesterday'][countDaysSince(timestamp)];
+  return `${dayName ?? formatDate(timestamp)}, ${formatTime(timestamp)}`;
+}
+
+/** For list rows: "8:12 AM", "Yesterday", "Tue" or "Jan 2". */
+export function formatCompactDate(timestamp: string): string {
+  const dayCount = countDaysSince(timestamp);
+  if (dayCount === 0) {
+    return formatTime(timestamp);
+  }
+  if (dayCount === 1) {
+    return 'Yesterday';
+  }
+  return dayCount > 1 && dayCount < 7
+    ? dayjs(timestamp).format('ddd')
+    : formatDate(timestamp);
+}
