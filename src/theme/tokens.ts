@@ -1,5 +1,6 @@
 const SHARED_COLORS = {
   onFill: '#FFFFFF',
+  onHeaderMuted: '#C3D0E8',
   scrim: '#000000',
   dangerFill: '#C81E33',
   favorite: '#E5A400',

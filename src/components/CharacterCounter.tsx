@@ -1,0 +1,25 @@
+import type {ReactElement} from 'react';
+
+import {countCharacters, formatNumber} from '@/models/text';
+
+import {AppText} from './AppText';
+
+interface CharacterCounterProps {
+  text: string;
+  maxCharacterCount: number;
+}
+
+export function CharacterCounter({
+  text,
+  maxCharacterCount,
+}: CharacterCounterProps): ReactElement {
+  const characterCount = countCharacters(text);
+  const isOverLimit = characterCount > maxCharacterCount;
+  return (
+    <AppText
+      variant={isOverLimit ? 'label' : 'caption'}
+      color={isOverLimit ? 'danger' : 'textSecondary'}>
+      {`${formatNumber(characterCount)} / ${formatNumber(maxCharacterCount)}`}
+    </AppText>
+  );
+}

@@ -1,0 +1,15 @@
+import type {ReactElement} from 'react';
+
+import {AppText} from './AppText';
+
+export function SectionHeading({title}: {title: string}): ReactElement {
+  return (
+    <AppText
+      role="heading"
+      variant="label"
+      color="textSecondary"
+      className="pb-1 pt-4">
+      {title}
+    </AppText>
+  );
+}

@@ -1,0 +1,48 @@
+import type {LucideIcon} from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+
+import {useAnnouncement} from '@/hooks/useAnnouncement';
+import {mergeClassNames} from '@/theme/mergeClassNames';
+
+import {AppIcon} from './AppIcon';
+import {AppText} from './AppText';
+import {TextAction, type TextActionProps} from './TextAction';
+import {TONE_STYLES, type Tone} from './tones';
+
+interface StatusBannerProps {
+  tone: Tone;
+  message: string;
+  icon?: LucideIcon;
+  action?: Pick<TextActionProps, 'label' | 'onPress'>;
+  className?: string;
+}
+
+export function StatusBanner({
+  tone,
+  message,
+  icon = CircleAlert,
+  action,
+  className,
+}: StatusBannerProps): ReactElement {
+  useAnnouncement(message);
+  const {color, className: toneClassName} = TONE_STYLES[tone];
+  return (
+    <View
+      role={tone === 'danger' ? 'alert' : 'status'}
+      className={mergeClassNames(
+        'min-h-12 flex-row items-center gap-3 rounded-control px-3.5 py-3',
+        toneClassName,
+        className,
+      )}>
+      <View className="flex-1 flex-row gap-2.5">
+        <AppIcon icon={icon} color={color} size={20} />
+        <AppText variant="caption" color={color} className="flex-1 font-medium">
+          {message}
+        </AppText>
+      </View>
+      {action && <TextAction color={color} {...action} />}
+    </View>
+  );
+}

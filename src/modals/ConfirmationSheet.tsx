@@ -1,0 +1,65 @@
+import type {ReactElement, ReactNode} from 'react';
+
+import {AppText} from '@/components/AppText';
+import {LabeledButton} from '@/components/LabeledButton';
+import {ScreenFooter} from '@/components/ScreenFooter';
+import {ScreenScrollView} from '@/components/ScreenScrollView';
+
+import {ModalSheet} from './ModalSheet';
+
+interface ConfirmationSheetProps {
+  isOpen: boolean;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  onConfirm: () => void;
+  onCancel: () => void;
+  isDestructive?: boolean;
+  isConfirming?: boolean;
+  /** Content below the message, such as an error banner. */
+  children?: ReactNode;
+}
+
+export function ConfirmationSheet({
+  isOpen,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  onConfirm,
+  onCancel,
+  isDestructive = false,
+  isConfirming = false,
+  children,
+}: ConfirmationSheetProps): ReactElement {
+  return (
+    <ModalSheet
+      isOpen={isOpen}
+      title={title}
+      onClose={onCancel}
+      hasCloseButton={false}>
+      <ScreenScrollView contentContainerClassName="gap-3 pb-3">
+        <AppText color="textSecondary">{message}</AppText>
+        {children}
+      </ScreenScrollView>
+      {/* A label too wide for half of the row moves its button to its own row. */}
+      <ScreenFooter className="flex-row flex-wrap">
+        <LabeledButton
+          label={cancelLabel}
+          variant="secondary"
+          isDisabled={isConfirming}
+          onPress={onCancel}
+          className="min-w-[47%] max-w-full grow"
+        />
+        <LabeledButton
+          label={confirmLabel}
+          variant={isDestructive ? 'danger' : 'primary'}
+          isLoading={isConfirming}
+          onPress={onConfirm}
+          className="min-w-[47%] max-w-full grow"
+        />
+      </ScreenFooter>
+    </ModalSheet>
+  );
+}

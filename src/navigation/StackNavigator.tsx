@@ -1,0 +1,81 @@
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import type {ReactElement} from 'react';
+import {useReducedMotion} from 'react-native-reanimated';
+
+import {useSettings} from '@/hooks/useSettings';
+import {AccountBackupScreen} from '@/screens/AccountBackupScreen/AccountBackupScreen';
+import {AddPlaceScreen} from '@/screens/AddPlaceScreen/AddPlaceScreen';
+import {ContributeScreen} from '@/screens/ContributeScreen/ContributeScreen';
+import {EntranceEditorScreen} from '@/screens/EntranceEditorScreen/EntranceEditorScreen';
+import {ExportScreen} from '@/screens/ExportScreen/ExportScreen';
+import {ImportScreen} from '@/screens/ImportScreen/ImportScreen';
+import {MyContributionsScreen} from '@/screens/MyContributionsScreen/MyContributionsScreen';
+import {NoteEditorScreen} from '@/screens/NoteEditorScreen/NoteEditorScreen';
+import {PlaceOverviewScreen} from '@/screens/PlaceOverviewScreen/PlaceOverviewScreen';
+import {RecentlyDeletedScreen} from '@/screens/RecentlyDeletedScreen/RecentlyDeletedScreen';
+import {RestoreScreen} from '@/screens/RestoreScreen/RestoreScreen';
+import {SafetyNoticeScreen} from '@/screens/SafetyNoticeScreen/SafetyNoticeScreen';
+import {SafetyPrivacyScreen} from '@/screens/SafetyPrivacyScreen/SafetyPrivacyScreen';
+import {SignInScreen} from '@/screens/SignInScreen/SignInScreen';
+import {StatePickerScreen} from '@/screens/StatePickerScreen/StatePickerScreen';
+
+import type {StackRoutes} from './routes';
+import {TabNavigator} from './TabNavigator';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+export function StackNavigator(): ReactElement {
+  const {safetyAcknowledged} = useSettings();
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Stack.Navigator
+      screenOptions={{
+        headerShown: false,
+        animation: isMotionReduced ? 'fade' : 'default',
+      }}>
+      {safetyAcknowledged ? (
+        <>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="PlaceOverview" component={PlaceOverviewScreen} />
+          <Stack.Screen name="SignIn" component={SignInScreen} />
+          <Stack.Screen
+            name="MyContributions"
+            component={MyContributionsScreen}
+          />
+          <Stack.Screen name="AccountBackup" component={AccountBackupScreen} />
+          <Stack.Screen name="Restore" component={RestoreScreen} />
+          <Stack.Screen name="Import" component={ImportScreen} />
+          <Stack.Screen
+            name="RecentlyDeleted"
+            component={RecentlyDeletedScreen}
+          />
+          <Stack.Screen name="SafetyPrivacy" component={SafetyPrivacyScreen} />
+          {/* Editors are cards: a native modal would cover toasts and confirmations. */}
+          <Stack.Group
+            screenOptions={{
+              animation: isMotionReduced ? 'fade' : 'slide_from_bottom',
+              animationDuration: 250,
+            }}>
+            <Stack.Screen name="AddPlace" component={AddPlaceScreen} />
+            <Stack.Screen
+              name="EntranceEditor"
+              component={EntranceEditorScreen}
+            />
+            <Stack.Screen name="NoteEditor" component={NoteEditorScreen} />
+            <Stack.Screen name="Export" component={ExportScreen} />
+          </Stack.Group>
+          <Stack.Group
+            screenOptions={{
+              presentation: 'transparentModal',
+              animation: 'fade',
+            }}>
+            <Stack.Screen name="StatePicker" component={StatePickerScreen} />
+            <Stack.Screen name="Contribute" component={ContributeScreen} />
+          </Stack.Group>
+        </>
+      ) : (
+        <Stack.Screen name="SafetyNotice" component={SafetyNoticeScreen} />
+      )}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,3 @@
+export function BackupTasks(): null {
+  return null;
+}

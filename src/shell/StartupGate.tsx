@@ -1,0 +1,40 @@
+import {useEffect, type ReactElement, type ReactNode} from 'react';
+
+import {useAppStartup} from '@/hooks/useAppStartup';
+import {ServiceContextProvider} from '@/hooks/useServiceContext';
+import {SettingsProvider} from '@/hooks/useSettings';
+import type {PlatformAdapters} from '@/platform/platformAdapters';
+import {DatabaseErrorScreen} from '@/screens/FatalErrorScreen/DatabaseErrorScreen';
+
+interface StartupGateProps {
+  platformAdapters: PlatformAdapters;
+  children: ReactNode;
+}
+
+/** Keeps the splash screen up until the database is open, then provides it to `children`. */
+export function StartupGate({
+  platformAdapters,
+  children,
+}: StartupGateProps): ReactElement | null {
+  const startup = useAppStartup(platformAdapters);
+
+  useEffect(() => {
+    if (startup.status !== 'loading') {
+      platformAdapters.splashScreen.hide();
+    }
+  }, [startup.status, platformAdapters]);
+
+  if (startup.status === 'loading') {
+    return null;
+  }
+  if (startup.status === 'failed') {
+    return (
+      <DatabaseErrorScreen error={startup.error} onRetry={startup.retry} />
+    );
+  }
+  return (
+    <ServiceContextProvider value={startup.context}>
+      <SettingsProvider value={startup.settings}>{children}</SettingsProvider>
+    </ServiceContextProvider>
+  );
+}
