@@ -2,7 +2,6 @@
 
 import ipaddress
 import time
-from functools import cache
 from typing import ClassVar
 
 from django.conf import settings
@@ -17,12 +16,9 @@ from common.errors import RateLimitedError
 
 IPV6_SUBSCRIBER_PREFIX_LENGTH = 64
 
-
-@cache
-def get_rate_limiter() -> MovingWindowRateLimiter:
-    return MovingWindowRateLimiter(
-        storage_from_string(settings.RATE_LIMIT_STORAGE_URL, **settings.RATE_LIMIT_STORAGE_OPTIONS)
-    )
+rate_limiter = MovingWindowRateLimiter(
+    storage_from_string(settings.RATE_LIMIT_STORAGE_URL, **settings.RATE_LIMIT_STORAGE_OPTIONS)
+)
 
 
 class ClientIpThrottle(BaseThrottle):
@@ -32,11 +28,10 @@ class ClientIpThrottle(BaseThrottle):
     limit: ClassVar[RateLimitItem]
 
     def allow_request(self, request: Request, view: APIView) -> bool:
-        limiter = get_rate_limiter()
         client_key = _build_client_key(self.get_ident(request))
-        if limiter.hit(self.limit, self.scope, client_key):
+        if rate_limiter.hit(self.limit, self.scope, client_key):
             return True
-        window = limiter.get_window_stats(self.limit, self.scope, client_key)
+        window = rate_limiter.get_window_stats(self.limit, self.scope, client_key)
         raise RateLimitedError(window.reset_time - time.time())
 
 
