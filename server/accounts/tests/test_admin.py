@@ -2,6 +2,7 @@ import pytest
 from django.contrib.admin.models import LogEntry
 
 from accounts.models import User
+from accounts.sessions import start_session
 from common.tests.admin_actions import post_admin_action
 
 pytestmark = [pytest.mark.django_db, pytest.mark.usefixtures("admin_site")]
