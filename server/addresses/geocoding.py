@@ -25,7 +25,7 @@ def geocode_queries(
     result = GeocodingResult(queries[0])
     for batch in plan_requests(queries):
         if result.matches and not (result.is_truncated and batch.query == result.query):
-            break
+            continue
         responses = [get_matches(address) for address in batch.addresses]
         matches = [
             match
@@ -34,9 +34,16 @@ def geocode_queries(
             if _is_acceptable(match, batch.query)
         ]
         if matches:
-            is_truncated = any(len(response) >= MAX_MATCH_COUNT for response in responses)
+            is_truncated = result.is_truncated or any(
+                _is_truncated(response, batch.query) for response in responses
+            )
             result = GeocodingResult(batch.query, result.matches + matches, is_truncated)
     return result
+
+
+def _is_truncated(response: list[AddressMatch], query: ParsedQuery) -> bool:
+    """The provider orders matches by city, so a list that has passed the typed city is whole."""
+    return len(response) >= MAX_MATCH_COUNT and response[-1].city[: len(query.city)] <= query.city
 
 
 def _is_acceptable(match: AddressMatch, query: ParsedQuery) -> bool:

@@ -9,6 +9,8 @@ import zipcodes
 
 from addresses.normalization import build_name_key, build_prefix_key, fold_text
 
+MIN_ALIAS_PREFIX_LENGTH = 4
+
 
 class StateLocalities:
     def __init__(self, state_code: str) -> None:
@@ -41,9 +43,9 @@ class StateLocalities:
         cities = self._postal_cities_by_key.get(build_name_key(partial_name))
         if cities is None:
             keys = _filter_by_prefix(self._name_keys, build_prefix_key(partial_name))
-            cities = {city for key in keys if (city := self._postal_city_by_key.get(key))} or {
-                city for key in keys for city in self._postal_cities_by_key[key]
-            }
+            cities = {city for key in keys if (city := self._postal_city_by_key.get(key))}
+            if not cities and len(partial_name) >= MIN_ALIAS_PREFIX_LENGTH:
+                cities = {city for key in keys for city in self._postal_cities_by_key[key]}
         return sorted(cities, key=lambda city: (-self._postcode_counts_by_city[city], city))
 
 

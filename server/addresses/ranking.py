@@ -70,8 +70,8 @@ def _matches_street(match: AddressMatch, query: ParsedQuery) -> bool:
 
 
 def _normalize_street(street: str, state_code: str) -> list[str]:
-    """Gives "OH-161", "SR 161" and "State Route 161" one spelling, and likewise other routes."""
-    text = " ".join(abbreviate_words(street))
+    """Gives one spelling to "25 St" and "25th St", and to "OH-161" and "State Route 161"."""
+    text = re.sub(r"(?<=\d)(?:ST|ND|RD|TH)\b", "", " ".join(abbreviate_words(street)))
     text = re.sub(
         rf"\b(?:{state_code}|SR|SH|STATE|ST(?= RTE))(?: RTE| HWY| RD)? (?=\d)", "SR ", text
     )

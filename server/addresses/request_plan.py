@@ -27,8 +27,11 @@ def plan_requests(queries: list[ParsedQuery]) -> list[RequestBatch]:
     queries = [query for query in queries if _is_searchable(query)]
     if not queries:
         return []
+    # Every interpretation's first batch precedes any second one.
     batches = [
-        RequestBatch(query, addresses) for query in queries for addresses in _list_batches(query)
+        RequestBatch(query, addresses)
+        for address_lists in zip(*map(_list_batches, queries), strict=True)
+        for query, addresses in zip(queries, address_lists, strict=True)
     ]
     # One request is reserved for the street alone, which covers a misspelled or foreign city.
     fallback_address = _format_street_address(queries[0])
@@ -58,13 +61,14 @@ def _is_searchable(query: ParsedQuery) -> bool:
 
 
 def _list_batches(query: ParsedQuery) -> list[list[str]]:
+    """Returns the addresses to request first, and those to request second."""
     localities = get_state_localities(query.state_code)
     typed_batch = [_format_address(query)]
     query = replace(query, house_number=simplify_house_number(query.house_number))
-    if not query.city or localities.has_postal_city(query.city):
+    cities = localities.complete_city(query.city) if query.city else []
+    if not cities or localities.has_postal_city(query.city):
         return [typed_batch, [_format_address(query)]]
 
-    cities = localities.complete_city(query.city)
     expanded_batch = [
         _format_address(replace(query, city=city)) for city in cities[:MAX_EXPANDED_CITY_COUNT]
     ]

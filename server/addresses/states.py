@@ -1,4 +1,6 @@
-from addresses.normalization import abbreviate_words
+import re
+
+from addresses.normalization import split_words
 
 STATE_NAMES = {
     "AL": "Alabama",
@@ -87,17 +89,17 @@ _TRADITIONAL_SPELLINGS = {
     "Wyo": "WY",
 }
 
+# Puerto Rico cannot be selected, but it is typed like a state.
+_NAMES_BY_CODE = STATE_NAMES | {"PR": "Puerto Rico"}
+
 _CODES_BY_WORDS = {
-    tuple(abbreviate_words(spelling)): code
-    for spelling, code in [
-        *((code, code) for code in STATE_NAMES),
-        *((name, code) for code, name in STATE_NAMES.items()),
-        *_TRADITIONAL_SPELLINGS.items(),
-    ]
-}
+    tuple(split_words(spelling)): code
+    for code, name in _NAMES_BY_CODE.items()
+    for spelling in (code, name, re.sub(r"^(N|S|W)(?:orth|outh|est) ", r"\1 ", name))
+} | {tuple(split_words(spelling)): code for spelling, code in _TRADITIONAL_SPELLINGS.items()}
 MAX_STATE_WORD_COUNT = max(map(len, _CODES_BY_WORDS))
 
 
 def find_state_code(text: str) -> str | None:
     """Accepts a code, a name or a traditional abbreviation, in any case."""
-    return _CODES_BY_WORDS.get(tuple(abbreviate_words(text)))
+    return _CODES_BY_WORDS.get(tuple(split_words(text)))

@@ -62,3 +62,11 @@ ROUTE_WORDS = frozenset(
 )
 # These words make a numbered route of a road: "County Road 12".
 ROUTE_QUALIFIERS = frozenset({"CO", "STATE", "TWP", "FARM", "RNCH", "FRST", "PRIVATE", "OLD"})
+
+NUMBER_WORDS = {
+    word: digits
+    for digits, word in _parse_spellings("""
+        1/ONE 2/TWO 3/THREE 4/FOUR 5/FIVE 6/SIX 7/SEVEN 8/EIGHT 9/NINE 10/TEN 11/ELEVEN 12/TWELVE
+        20/TWENTY 30/THIRTY 40/FORTY 50/FIFTY
+    """)
+}

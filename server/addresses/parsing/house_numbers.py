@@ -3,13 +3,7 @@ import re
 from addresses.parsing.streets import accepts_route_number, find_street_end, has_street_name
 from addresses.parsing.tokens import Token, join_words, split_segments
 from addresses.parsing.units import introduces_identifier
-
-_NUMBER_WORDS = {
-    word: str(index + 1)
-    for index, word in enumerate(
-        ["ONE", "TWO", "THREE", "FOUR", "FIVE", "SIX", "SEVEN", "EIGHT", "NINE", "TEN"]
-    )
-}
+from addresses.vocabulary import NUMBER_WORDS
 
 HOUSE_NUMBER_PATTERN = re.compile(
     r"""
@@ -43,7 +37,7 @@ def simplify_house_number(house_number: str) -> str:
 def _read_house_number(tokens: list[Token]) -> str:
     if number := HOUSE_NUMBER_PATTERN.match(join_words(tokens[:2])):
         return re.sub(r"^0+(?=\d)", "", number[0])
-    return _NUMBER_WORDS.get(tokens[0].word, "") if tokens[0].starts_segment else ""
+    return NUMBER_WORDS.get(tokens[0].word, "") if tokens[0].starts_segment else ""
 
 
 def _is_candidate(tokens: list[Token], index: int) -> bool:
@@ -66,18 +60,28 @@ def _begins_street(tokens: list[Token]) -> bool:
 
 def _supersedes_candidate(tokens: list[Token], index: int, later_index: int) -> bool:
     """True when the number at `index` is part of a name, as in "7 Eleven, 100 Main St"."""
-    number_length = len(_read_house_number(tokens[index:]).split())
-    later_token = tokens[later_index]
-    if later_index < index + number_length or not _begins_street(tokens[later_index + 1 :]):
+    token, later_token, later_street = tokens[index], tokens[later_index], tokens[later_index + 1 :]
+    end_index = index + len(_read_house_number(tokens[index:]).split())
+    if later_index < end_index or not later_street or later_street[0].word == "MILE":
         return False
-    if between_tokens := tokens[index + number_length : later_index]:
+    between_tokens = tokens[end_index:later_index]
+    if not between_tokens:
+        # "Motel 6 100 Main St", but not "100 29 Palms Hwy" or "20713 2700 N Ave".
         return (
-            has_street_name(between_tokens)
-            and find_street_end(between_tokens) is None
-            and not accepts_route_number(between_tokens)
-            and (later_token.starts_segment or not introduces_identifier(between_tokens[-1]))
+            _begins_street(later_street)
+            and has_street_name(later_street[:1])
+            and len(later_token.word) > min(2, len(token.word))
         )
-    # Adjacent numbers: "Motel 6 100 Main St", but not "100 12 Mile Rd" or "20713 2700 N Ave".
-    return has_street_name(tokens[later_index + 1 : later_index + 2]) and (
-        len(later_token.word) > min(2, len(tokens[index].word))
+    if (
+        not has_street_name(between_tokens)
+        or find_street_end(between_tokens) is not None
+        or accepts_route_number(between_tokens)
+    ):
+        return False
+    if not later_token.starts_segment:
+        return _begins_street(later_street) and not introduces_identifier(between_tokens[-1])
+    # "Pier 1 Imports" and "One Exchange Plaza" yield even to a street without a suffix.
+    is_weak_candidate = not (token.starts_segment and token.has_digit)
+    return _begins_street(later_street) or (
+        is_weak_candidate and not later_street[0].starts_segment
     )

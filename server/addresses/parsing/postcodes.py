@@ -12,6 +12,7 @@ from addresses.parsing.streets import (
 )
 from addresses.parsing.tokens import Token, join_words
 from addresses.parsing.typed_states import find_state_start
+from addresses.states import find_state_code
 
 POSTCODE_LENGTH = 5
 
@@ -21,16 +22,13 @@ _COUNTRY_PATTERN = re.compile(r"(?: (?:UNITED STATES(?: OF AMERICA)?|U ?S(?: ?A)
 
 def extract_postcode(tokens: list[Token], localities: StateLocalities) -> tuple[list[Token], str]:
     """Returns the remaining tokens, and up to 5 digits of the ZIP code."""
-    for index in reversed(range(1, len(tokens))):
-        if _is_postcode(tokens, index):
-            # A city after the ZIP is kept: "100 Main St 43215 Columbus".
-            following_tokens = tokens[index + 1 :]
-            city_tokens = (
-                following_tokens if localities.has_city(join_words(following_tokens)) else []
-            )
-            return _remove_country(tokens[:index]) + city_tokens, tokens[index].word[
-                :POSTCODE_LENGTH
-            ]
+    if indexes := [index for index in range(1, len(tokens)) if _is_postcode(tokens, index)]:
+        index = next((index for index in indexes if find_state_start(tokens[:index])), indexes[-1])
+        remaining_tokens = _remove_country(tokens[:index])
+        following_text = join_words(tokens[index + 1 :])
+        if localities.has_city(following_text) or find_state_code(following_text):
+            remaining_tokens += tokens[index + 1 :]
+        return remaining_tokens, tokens[index].word[:POSTCODE_LENGTH]
     tokens = _remove_country(tokens)
     if len(tokens) > 1 and _is_partial_postcode(tokens[:-1], tokens[-1].word, localities):
         return tokens[:-1], tokens[-1].word

@@ -3,12 +3,16 @@
 from dataclasses import dataclass, replace
 
 from addresses.localities import StateLocalities, get_state_localities
-from addresses.parsing.cities import split_street_and_city
 from addresses.parsing.house_numbers import split_at_house_number
 from addresses.parsing.postcodes import POSTCODE_LENGTH, extract_postcode
+from addresses.parsing.splitting import split_street_and_city
 from addresses.parsing.streets import is_whole_street
 from addresses.parsing.tokens import Token, join_words, tokenize_query
-from addresses.parsing.typed_states import find_address_ends, find_state_start
+from addresses.parsing.typed_states import (
+    find_address_ends,
+    find_state_start,
+    remove_text_after_state,
+)
 from addresses.parsing.units import extract_units, format_unit
 from addresses.states import find_state_code
 from addresses.vocabulary import FULL_WORDS, PRIMARY_SUFFIXES
@@ -42,6 +46,7 @@ def parse_query(query: str, state_code: str) -> list[ParsedQuery]:
     _, leading_unit = extract_units(leading_tokens, has_street=False)
     tokens, unit = extract_units(tokens, has_street=True)
     tokens, postcode = extract_postcode(tokens, localities)
+    tokens = remove_text_after_state(tokens, localities)
     if not tokens:
         return []
 

@@ -45,22 +45,28 @@ def accepts_route_number(tokens: list[Token]) -> bool:
     )
 
 
+def find_street_ends(tokens: list[Token]) -> list[int]:
+    """Returns, in order, each index after a primary suffix or route number and its directional."""
+    end_indexes: set[int] = set()
+    for index in range(1, len(tokens)):
+        is_extension = index in end_indexes and tokens[index].abbreviation in _STREET_ENDING_WORDS
+        if is_extension or _ends_street(tokens, index):
+            end_indexes = end_indexes - {index} | {index + 1}
+    return sorted(end_indexes)
+
+
 def find_street_end(tokens: list[Token]) -> int | None:
-    """Returns the index after a street that ends in a primary suffix or a route number."""
-    ending_indexes = (
-        index for index in reversed(range(1, len(tokens))) if _ends_street(tokens, index)
-    )
-    ending_index = next(ending_indexes, None)
-    if ending_index is None:
-        return None
-    end_index = ending_index + 1
-    while end_index < len(tokens) and tokens[end_index].abbreviation in _STREET_ENDING_WORDS:
-        end_index += 1
-    return end_index
+    return max(find_street_ends(tokens), default=None)
 
 
 def is_whole_street(tokens: list[Token]) -> bool:
-    return ends_with_suffix(tokens) or find_street_end(tokens) is not None or tokens[-1].has_digit
+    """False when more letters may follow, as in "Ma" or "Joe Nuxhall"."""
+    return (
+        ends_with_suffix(tokens)
+        or find_street_end(tokens) is not None
+        or tokens[-1].has_digit
+        or tokens[-1].word == "BROADWAY"
+    )
 
 
 def _ends_street(tokens: list[Token], index: int) -> bool:

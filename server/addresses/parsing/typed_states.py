@@ -1,17 +1,25 @@
 """Decides whether trailing words such as "Ct", "NE" or "Delaware" are a state."""
 
+from enum import Enum, auto
+
 from addresses.localities import StateLocalities
 from addresses.parsing.cities import find_city_starts
 from addresses.parsing.streets import (
     find_street_end,
     has_street_name,
     is_whole_street,
-    requires_route_number,
 )
 from addresses.parsing.tokens import Token, join_words, split_segments
 from addresses.states import MAX_STATE_WORD_COUNT, STATE_NAMES, find_state_code
 
 _CODES_THAT_END_STREETS = frozenset({"CT", "NE"})
+
+
+class _Likelihood(Enum):
+    CERTAIN = auto()
+    LIKELY = auto()
+    UNLIKELY = auto()
+    IMPOSSIBLE = auto()
 
 
 def find_state_start(tokens: list[Token]) -> int | None:
@@ -24,6 +32,24 @@ def find_state_start(tokens: list[Token]) -> int | None:
         ):
             return index
     return None
+
+
+def remove_text_after_state(tokens: list[Token], localities: StateLocalities) -> list[Token]:
+    """Removes the instruction in "100 Main St Columbus OH leave at door"."""
+    if find_state_start(tokens) or find_city_starts(tokens, localities):
+        return tokens
+    for index in range(2, len(tokens) - 1):
+        token, preceding_tokens = tokens[index], tokens[:index]
+        is_state_code = token.word == localities.state_code or (
+            token.typed_text in STATE_NAMES.keys() - _CODES_THAT_END_STREETS
+        )
+        if (
+            is_state_code
+            and _has_text_after_street(preceding_tokens)
+            and (tokens[index + 1].starts_segment or find_city_starts(preceding_tokens, localities))
+        ):
+            return tokens[: index + 1]
+    return tokens
 
 
 def find_address_ends(tokens: list[Token], localities: StateLocalities) -> list[int]:
@@ -44,44 +70,61 @@ def _is_repeated_state(
     tokens: list[Token], state_tokens: list[Token], localities: StateLocalities
 ) -> bool:
     """A name with no city before it is the city itself: "100 Main St, Delaware, OH"."""
-    return join_words(state_tokens) in STATE_NAMES or bool(find_city_starts(tokens, localities))
+    state_text = join_words(state_tokens)
+    return bool(find_city_starts(tokens, localities)) or (
+        state_text in STATE_NAMES and not localities.has_city(state_text)
+    )
 
 
 def _rank_state_boundaries(tokens: list[Token], localities: StateLocalities) -> list[int]:
-    kept_index = len(tokens)
-    removed_index = find_state_start(tokens)
-    if removed_index is None:
-        return [kept_index]
-    preceding_tokens, state_tokens = tokens[:removed_index], tokens[removed_index:]
-    state_text = join_words(state_tokens)
+    state_index = find_state_start(tokens)
+    if state_index is None:
+        return [len(tokens)]
+    return {
+        _Likelihood.CERTAIN: [state_index],
+        _Likelihood.LIKELY: [state_index, len(tokens)],
+        _Likelihood.UNLIKELY: [len(tokens), state_index],
+        _Likelihood.IMPOSSIBLE: [len(tokens)],
+    }[_estimate_state_likelihood(tokens, state_index, localities)]
+
+
+def _estimate_state_likelihood(
+    tokens: list[Token], state_index: int, localities: StateLocalities
+) -> _Likelihood:
+    preceding_tokens, first_token = tokens[:state_index], tokens[state_index]
+    state_text = join_words(tokens[state_index:])
     is_selected_state = find_state_code(state_text) == localities.state_code
-    is_separated = state_tokens[0].starts_segment
     follows_known_city = bool(find_city_starts(preceding_tokens, localities))
 
     # "Port Washington" is a city. "Delaware" is one too, unless another city precedes it.
     for city_index in find_city_starts(tokens, localities):
         is_postal_city = localities.has_postal_city(join_words(tokens[city_index:]))
-        if is_postal_city and (city_index < removed_index or not follows_known_city):
-            return [kept_index, removed_index]
+        is_longer_name = city_index < state_index and state_text not in STATE_NAMES
+        if is_longer_name or (is_postal_city and not follows_known_city):
+            return _Likelihood.UNLIKELY
+    if _has_text_after_street(preceding_tokens):
+        return _Likelihood.CERTAIN
 
+    follows_street = first_token.starts_segment or is_whole_street(preceding_tokens)
     if state_text in _CODES_THAT_END_STREETS:
-        if _has_text_after_street(preceding_tokens):
-            return [removed_index]
-        is_state = is_selected_state and (follows_known_city or is_separated)
-        is_state |= state_text == "CT" and is_separated
-        return [removed_index, kept_index] if is_state else [kept_index, removed_index]
-
-    if follows_known_city or _has_text_after_street(preceding_tokens):
-        return [removed_index]
-    if state_text not in STATE_NAMES and not (is_separated or is_whole_street(preceding_tokens)):
-        return [removed_index, kept_index] if is_selected_state else [kept_index, removed_index]
-    # "Co" may begin Columbus, "Wa" may begin Way, and "County Rd MN" is a street.
-    if is_selected_state or state_tokens[0].typed_text.isupper():
-        is_unambiguous = not requires_route_number(preceding_tokens)
-        return [removed_index] if is_unambiguous else [kept_index, removed_index]
-    if localities.complete_city(state_text):
-        return [kept_index, removed_index]
-    return [removed_index]
+        if is_selected_state and (follows_known_city or follows_street):
+            return _Likelihood.LIKELY
+        if state_text == "CT" and first_token.starts_segment:
+            return _Likelihood.LIKELY
+        is_plausible = follows_street or follows_known_city
+        return _Likelihood.UNLIKELY if is_plausible else _Likelihood.IMPOSSIBLE
+    if follows_known_city:
+        return _Likelihood.CERTAIN
+    # "George Washington" may be a street without its suffix.
+    if state_text not in STATE_NAMES and not follows_street:
+        return _Likelihood.LIKELY if is_selected_state else _Likelihood.UNLIKELY
+    # "Co" may be the start of Columbus, and "Kansas" of Kansas City.
+    if is_selected_state or first_token.typed_text in STATE_NAMES:
+        return _Likelihood.CERTAIN
+    is_city_prefix = any(
+        city.startswith(state_text) for city in localities.complete_city(state_text)
+    )
+    return _Likelihood.UNLIKELY if is_city_prefix else _Likelihood.CERTAIN
 
 
 def _has_text_after_street(tokens: list[Token]) -> bool:

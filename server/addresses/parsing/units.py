@@ -1,11 +1,12 @@
-"""Removes units and post office boxes, which the provider does not match."""
+"""Removes units, post office boxes and rural routes, which the provider does not match."""
 
 import re
 from dataclasses import replace
 
-from addresses.parsing.streets import ends_with_suffix, has_street_name, requires_route_number
+from addresses.formatting import format_name
+from addresses.parsing.streets import find_street_end, has_street_name, requires_route_number
 from addresses.parsing.tokens import Token, join_words
-from addresses.vocabulary import DIRECTIONALS, PRIMARY_SUFFIXES
+from addresses.vocabulary import DIRECTIONALS, NUMBER_WORDS, PRIMARY_SUFFIXES, ROUTE_WORDS
 
 _UNAMBIGUOUS_DESIGNATORS = frozenset(
     {"#", "APT", "APARTMENT", "SUITE", "SUITES", "STE", "UNIT", "RM", "ROOM", "BLDG", "DEPT", "PMB"}
@@ -15,6 +16,7 @@ _FLOOR_DESIGNATORS = frozenset({"FL", "FLR", "FLOOR"})
 _AMBIGUOUS_DESIGNATORS = _FLOOR_DESIGNATORS | {
     *("BUILDING", "DEPARTMENT", "DOCK", "DOOR", "GATE", "HANGAR", "LEVEL", "LOT", "LT", "NO"),
     *("NUMBER", "OFC", "OFFICE", "PENTHOUSE", "PH", "SLIP", "SPACE", "SPC", "TRAILER", "TRLR"),
+    *("BLD", "CONDO", "MAILSTOP", "MC", "MSC", "TOWER", "WING"),
 }
 _DESIGNATORS = _UNAMBIGUOUS_DESIGNATORS | _AMBIGUOUS_DESIGNATORS
 _STANDALONE_UNITS = frozenset(
@@ -23,7 +25,9 @@ _STANDALONE_UNITS = frozenset(
         *("OFC", "OFFICE", "PENTHOUSE", "PH", "REAR", "UPPER", "UPPR", "UPSTAIRS"),
     }
 )
-_BOX_PATTERN = re.compile(r"(?:(?:PO|P O|POST OFFICE) )?(?:BOX|LOCKBOX|POB|DRAWER) (?:# )?\w*\d\S*")
+_BOX_PATTERN = re.compile(
+    r"(?:(?:PO|P O|POST OFFICE|LOCK) )?(?:BOX|LOCKBOX|POB|DRAWER|RR|HC) (?:# |NO )?\w*\d\S*"
+)
 _FLOOR_PATTERN = re.compile(r"(?:\d+(?:ST|ND|RD|TH)|GROUND|TOP|LOWER|UPPER) (?:FL|FLR|FLOOR|LEVEL)")
 
 
@@ -59,10 +63,7 @@ def extract_units(tokens: list[Token], *, has_street: bool) -> tuple[list[Token]
 
 
 def format_unit(tokens: list[Token]) -> str:
-    words = [
-        token.word.capitalize() if token.word.isalpha() and not _is_acronym(token) else token.word
-        for token in tokens
-    ]
+    words = [token.word if _is_acronym(token) else format_name(token.word) for token in tokens]
     return " ".join(words).replace("# ", "#")
 
 
@@ -71,6 +72,8 @@ def _is_acronym(token: Token) -> bool:
 
 
 def _is_identifier(token: Token) -> bool:
+    if re.fullmatch(r"\d+(ST|ND|RD|TH)", token.word):
+        return False
     return token.has_digit or bool(re.fullmatch(r"[A-Z](-[A-Z])?", token.word))
 
 
@@ -86,12 +89,19 @@ def _measure_unit(tokens: list[Token]) -> int:
     if len(tokens) < 2 or tokens[0].word not in _DESIGNATORS:
         return 0
     designator, identifier, *following_tokens = tokens
-    if "#" in (designator.word, identifier.word) and (length := _measure_unit(tokens[1:])):
+    # "Apt #4", "# Apt 4" and "Apt 3rd Floor".
+    is_stacked = designator.word in _UNAMBIGUOUS_DESIGNATORS or identifier.word == "#"
+    if is_stacked and (length := _measure_unit(tokens[1:])):
         return length + 1
     next_token = next((token for token in following_tokens[:1] if not token.starts_segment), None)
 
     if designator.word in _UNAMBIGUOUS_DESIGNATORS:
-        is_unit = is_bare_unit([identifier]) or len(identifier.word) == 2
+        is_unit = (
+            identifier.has_digit
+            or is_bare_unit([identifier])
+            or len(identifier.word) == 2
+            or identifier.word in NUMBER_WORDS
+        )
     else:
         is_unit = (
             _is_identifier(identifier)
@@ -120,14 +130,19 @@ def _continues_address(street_tokens: list[Token], tokens: list[Token]) -> bool:
         # "Orlando FL 32" has a state and a partial ZIP, and every ZIP of Florida starts with 3.
         number = tokens[1].word
         is_partial_postcode = len(tokens) == 2 and number.startswith("3")
-        return len(number) > 2 or (is_partial_postcode and not ends_with_suffix(street_tokens))
+        follows_street = find_street_end(street_tokens) == len(street_tokens)
+        return len(number) > 2 or (is_partial_postcode and not follows_street)
     if tokens[0].word not in _DESIGNATORS:
         return not has_street_name(street_tokens)
     return _is_route_number_sign(street_tokens, tokens[0])
 
 
 def _is_route_number_sign(street_tokens: list[Token], token: Token) -> bool:
-    return token.word in {"#", "NO"} and requires_route_number(street_tokens)
+    return (
+        token.word in {"#", "NO"}
+        and requires_route_number(street_tokens)
+        and street_tokens[-1].abbreviation in ROUTE_WORDS | {"RD"}
+    )
 
 
 def _is_redundant_designator(street_tokens: list[Token], tokens: list[Token]) -> bool:

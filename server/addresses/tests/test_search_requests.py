@@ -1,0 +1,95 @@
+"""What GET /search sends to the provider."""
+
+import pytest
+
+from addresses.tests.factories import AddressMatchFactory
+
+
+def build_capped_matches(city_prefix):
+    return [
+        AddressMatchFactory(city=f"{city_prefix}{index:02}", postcode=f"440{index:02}")
+        for index in range(50)
+    ]
+
+
+def test_request_has_the_selected_state_and_no_unit_or_other_state(request_search, provider):
+    provider.matches = [AddressMatchFactory()]
+
+    request_search("100 E Main St Apt 4, Columbus, TX 78934")
+
+    assert provider.requested_addresses == ["100 E MAIN ST, COLUMBUS, OH"]
+
+
+@pytest.mark.parametrize(
+    ("query", "expected_addresses"),
+    [
+        ("1 Elm St Colombus", ["1 ELM ST, COLOMBUS, OH", "1 ELM ST, OH"]),
+        ("1 Elm St 43215", ["1 ELM ST, OH 43215", "1 ELM ST, OH"]),
+        ("1 Elm St NE", ["1 ELM ST NE, OH", "1 ELM ST, OH"]),
+        ("1 Elm Boulev", ["1 ELM BOULEV, OH", "1 ELM BLVD, OH"]),
+        ("1 1/2 Elm St", ["1 1/2 ELM ST, OH", "1 ELM ST, OH"]),
+        ("1 Elm Ct", ["1 ELM CT, OH"]),
+    ],
+)
+def test_requests_after_an_empty_response(request_search, provider, query, expected_addresses):
+    request_search(query)
+
+    assert provider.requested_addresses == expected_addresses
+
+
+@pytest.mark.parametrize(
+    ("partial_city", "expected_cities"),
+    [("Cinc", ["CINCINNATI"]), ("Columbu", ["COLUMBUS", "COLUMBUS GROVE"])],
+)
+def test_prefix_of_at_most_two_cities_is_expanded(
+    request_search, provider, partial_city, expected_cities
+):
+    provider.matches = [AddressMatchFactory()]
+
+    request_search(f"100 Main St {partial_city}")
+
+    assert provider.requested_addresses == [f"100 MAIN ST, {city}, OH" for city in expected_cities]
+
+
+def test_prefix_of_many_cities_reaches_the_largest_past_the_cap(request_search, provider):
+    provider.matches_by_address = {
+        "100 E MAIN ST, OH": build_capped_matches("A"),
+        "100 E MAIN ST, COLUMBUS, OH": [AddressMatchFactory()],
+    }
+
+    results = request_search("100 E Main St Colu").json()["results"]
+
+    assert (results[0]["city"], results[0]["isExactMatch"]) == ("Columbus", True)
+
+
+def test_capped_response_is_reported_as_truncated(request_search, provider):
+    provider.matches = build_capped_matches("A")
+
+    assert request_search("100 E Main St").json()["isTruncated"] is True
+
+
+def test_capped_response_that_passes_the_typed_city_is_whole(request_search, provider):
+    provider.matches = build_capped_matches("D")
+
+    assert request_search("100 E Main St Colu").json()["isTruncated"] is False
+    assert provider.requested_addresses == ["100 E MAIN ST, OH"]
+
+
+@pytest.mark.parametrize("query", ["", "Main St", "100", "100 E", "100 Ma", "Columbus 43215"])
+def test_incomplete_query_sends_no_request(request_search, provider, query):
+    assert request_search(query).json()["isQueryIncomplete"] is True
+    assert provider.requests == []
+
+
+def test_address_over_the_providers_length_limit_sends_no_request(request_search, provider):
+    assert request_search(f"100 {'x' * 120} St").json()["results"] == []
+    assert provider.requests == []
+
+
+def test_variants_of_a_query_share_a_cached_response(request_search, provider):
+    provider.matches = [AddressMatchFactory()]
+
+    request_search("100 E. Main St, Columbus, Ohio")
+    request_search("100 e main st apt 4 columbus")
+
+    assert len(provider.requests) == 1
