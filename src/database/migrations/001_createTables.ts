@@ -88,9 +88,16 @@ export const CREATE_TABLES_STATEMENTS = [
     createdAt TEXT NOT NULL,
     error TEXT,
     errorCode TEXT,
-    acceptedPinId TEXT,
     attemptCount INTEGER NOT NULL DEFAULT 0,
     nextAttemptAt TEXT
   ) STRICT`,
-  'CREATE INDEX contributionsByPlace ON contributions (placeKey, uid)',
+  'CREATE INDEX contributionsByAccount ON contributions (uid, placeKey)',
+
+  // Apart from contributions, which the user can delete.
+  `CREATE TABLE pinRoles (
+    uid TEXT NOT NULL,
+    communityPinId TEXT NOT NULL,
+    role TEXT NOT NULL CHECK (role IN ('author', 'confirmer')),
+    PRIMARY KEY (uid, communityPinId)
+  ) STRICT`,
 ];
