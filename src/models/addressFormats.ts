@@ -3,7 +3,9 @@ import {compact} from 'es-toolkit';
 import {MAX_PLACE_NAME_LENGTH, type PlaceAddress} from './savedPlace';
 
 type StreetParts = Pick<PlaceAddress, 'addressLine' | 'unitNumber'>;
-type LocalityParts = Pick<PlaceAddress, 'city' | 'stateCode' | 'postcode'>;
+type LocalityParts = Pick<PlaceAddress, 'city' | 'postcode'> & {
+  stateCode: string;
+};
 
 /** "100 E Main St, Suite 4" */
 export function formatStreetLine({

@@ -29,7 +29,7 @@ export function formatCount(count: number, singularNoun: string): string {
 }
 
 /** The SQLite library truncates text at NUL, and UTF-8 cannot hold a lone surrogate. */
-function sanitizeText(text: string): string {
+export function sanitizeText(text: string): string {
   return text.replaceAll('\0', '').replace(LONE_SURROGATES, '\ufffd').trim();
 }
 

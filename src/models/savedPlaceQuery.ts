@@ -1,0 +1,60 @@
+import {uniqBy} from 'es-toolkit';
+
+import {listSpellings, splitWords} from './addressWords';
+import {removeCountryAndPostcode, removeUnit} from './typedAddress';
+import {getStateName, STATE_CODES} from './usStates';
+
+const OPTIONAL_ENDINGS = [
+  ...STATE_CODES,
+  ...STATE_CODES.map(getStateName),
+  'apartment',
+  'apt',
+  'suite',
+  'unit',
+].map(ending => ending.toLowerCase());
+
+/** True for "100 Main" but not for "100" or "100 North". */
+function hasStreetName(words: string[]): boolean {
+  return words
+    .slice(1)
+    .some(word => listSpellings(word).every(spelling => spelling.length > 2));
+}
+
+/** Removes a final state or unit designator, also while it is partly typed. */
+function removeOptionalEnding(words: string[]): string[] {
+  const endingIndex = words.findIndex((_, index) => {
+    const typedEnding = words.slice(index).join(' ');
+    return (
+      hasStreetName(words.slice(0, index)) &&
+      OPTIONAL_ENDINGS.some(ending => ending.startsWith(typedEnding))
+    );
+  });
+  return endingIndex === -1 ? words : words.slice(0, endingIndex);
+}
+
+/**
+ * The word lists to match against saved places, strictest first: the whole
+ * query, then without its state, ZIP and country, then also without its unit.
+ */
+export function listQueryVariants(query: string): string[][] {
+  const localQuery = removeCountryAndPostcode(query);
+  const variants = [
+    splitWords(query),
+    removeOptionalEnding(splitWords(localQuery)),
+    removeOptionalEnding(splitWords(removeUnit(localQuery))),
+  ];
+  return uniqBy(
+    variants.filter(words => words.length > 0),
+    words => words.join(' '),
+  );
+}
+
+/**
+ * The substrings that `createPlaceSearchText` must contain. Each word is a prefix,
+ * except a number with more text after it: "100 Main" must not find 1000 Main St.
+ */
+export function createSearchTerms(words: string[]): string[] {
+  return words.map((word, index) =>
+    /^\d+$/.test(word) && index < words.length - 1 ? ` ${word} ` : ` ${word}`,
+  );
+}

@@ -1,0 +1,62 @@
+import {getStateName, STATE_CODES} from './usStates';
+
+const STATE_NAMES = STATE_CODES.map(getStateName).join('|');
+const STREET_TYPES =
+  'alley|ave|avenue|blvd|boulevard|cir|circle|court|ct|dr|drive|lane|ln|loop|parkway|pike|pkwy|pl|place|plaza|rd|road|sq|square|st|street|ter|terrace|trail|trl|way';
+
+const TRAILING_COUNTRY =
+  /[\s,]+(?:u\.?s\.?a?\.?|united states(?: of america)?)$/i;
+const TRAILING_POSTCODE = /[\s,]+(\d{5})(?:-?\d{4})?$/;
+// A state name with nothing before it is kept, because it can be a city: Delaware, Ohio.
+const STATE_AFTER_CITY = new RegExp(
+  `(?:^|[\\s,]+)(?:${STATE_CODES.join('|')})\\.?$|[\\s,]+(?:${STATE_NAMES})$`,
+  'i',
+);
+const UNIT =
+  /(?:\b(?:apartment|apt|bldg|building|floor|lot|room|rm|ste|suite|unit)\b[\s.#]*|#\s*)(?:[a-z]?-?\d[\w-]*|[a-z]\b)/i;
+const STREET_THEN_CITY = new RegExp(
+  `^(\\S+ .+? (?:${STREET_TYPES})\\b\\.?(?: (?:[ns][ew]?|[ew])\\b\\.?)?)(.*)$`,
+  'i',
+);
+
+export interface TypedAddress {
+  addressLine: string;
+  unitNumber: string;
+  city: string;
+  postcode: string;
+}
+
+function trimSeparators(text: string): string {
+  return text.replace(/^[\s,]+|[\s,]+$/g, '');
+}
+
+function splitStreetFromCity(text: string): string[] {
+  return text.includes(',')
+    ? text.split(',')
+    : (STREET_THEN_CITY.exec(text)?.slice(1) ?? [text]);
+}
+
+export function removeUnit(query: string): string {
+  return query.replace(UNIT, ',');
+}
+
+export function removeCountryAndPostcode(query: string): string {
+  return query.replace(TRAILING_COUNTRY, '').replace(TRAILING_POSTCODE, '');
+}
+
+/**
+ * Splits a normalized query into the fields of the "Add it myself" form, without
+ * its state. It works offline, and the user reviews the result.
+ */
+export function parseTypedAddress(query: string): TypedAddress {
+  const [street = '', ...cityParts] = splitStreetFromCity(
+    removeUnit(removeCountryAndPostcode(query)),
+  );
+  return {
+    addressLine: trimSeparators(street),
+    unitNumber: UNIT.exec(query)?.[0] ?? '',
+    city: trimSeparators(cityParts.join(',')).replace(STATE_AFTER_CITY, ''),
+    postcode:
+      TRAILING_POSTCODE.exec(query.replace(TRAILING_COUNTRY, ''))?.[1] ?? '',
+  };
+}

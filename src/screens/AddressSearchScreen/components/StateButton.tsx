@@ -1,0 +1,37 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import MapIcon from 'lucide-react-native/icons/map';
+import type {ReactElement} from 'react';
+
+import {AppIcon} from '@/components/AppIcon';
+import {AppText} from '@/components/AppText';
+import {PressableSurface} from '@/components/PressableSurface';
+import {getStateName, type StateCode} from '@/models/usStates';
+import {mergeClassNames} from '@/theme/mergeClassNames';
+
+interface StateButtonProps {
+  stateCode: StateCode | null;
+  onPress: () => void;
+}
+
+export function StateButton({
+  stateCode,
+  onPress,
+}: StateButtonProps): ReactElement {
+  const stateName = stateCode && getStateName(stateCode);
+  const color = stateName ? 'onFill' : 'primary';
+  return (
+    <PressableSurface
+      aria-label={stateName ? `State: ${stateName}` : 'Choose state'}
+      onPress={onPress}
+      className={mergeClassNames(
+        'min-h-12 shrink flex-row items-center gap-1.5 rounded-full px-4',
+        stateName ? 'bg-onFill/15' : 'bg-onFill',
+      )}>
+      <AppIcon icon={MapIcon} color={color} size={18} />
+      <AppText color={color} numberOfLines={1} className="shrink font-semibold">
+        {stateName ?? 'Choose state'}
+      </AppText>
+      <AppIcon icon={ChevronDown} color={color} size={18} />
+    </PressableSurface>
+  );
+}
