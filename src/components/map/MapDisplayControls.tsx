@@ -1,0 +1,69 @@
+import Layers from 'lucide-react-native/icons/layers';
+import MapIcon from 'lucide-react-native/icons/map';
+import Navigation2 from 'lucide-react-native/icons/navigation-2';
+import Radar from 'lucide-react-native/icons/radar';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+
+import {useServiceMutation} from '@/hooks/useServiceMutation';
+import {useSettings} from '@/hooks/useSettings';
+import {saveSettings} from '@/services/settingsService';
+
+import {AppIcon} from '../AppIcon';
+import {AppText} from '../AppText';
+import {IconButton} from '../IconButton';
+import {showSaveErrorToast} from '../showToast';
+import {overlayStyles} from './overlayStyles';
+import type {MapDisplay} from './useMapDisplay';
+
+/** The satellite toggle, or the diagram's north arrow, above the map and diagram switch. */
+export function MapDisplayControls({
+  display,
+}: {
+  display: MapDisplay;
+}): ReactElement {
+  const {isSatelliteEnabled} = useSettings();
+  const settingsMutation = useServiceMutation(saveSettings, {
+    onError: showSaveErrorToast,
+  });
+  return (
+    <View
+      style={overlayStyles.controls}
+      className="w-12 items-center gap-2 self-end">
+      {display.isDiagramVisible ? (
+        <View aria-hidden className="items-center">
+          <AppIcon
+            icon={Navigation2}
+            color="textSecondary"
+            size={18}
+            isFilled
+          />
+          <AppText variant="footnote" color="textSecondary">
+            N
+          </AppText>
+        </View>
+      ) : (
+        <IconButton
+          isFloating
+          icon={Layers}
+          label={
+            isSatelliteEnabled ? 'Hide satellite view' : 'Show satellite view'
+          }
+          color={isSatelliteEnabled ? 'onFill' : 'text'}
+          className={isSatelliteEnabled ? 'bg-primary' : undefined}
+          onPress={() =>
+            settingsMutation.mutate({isSatelliteEnabled: !isSatelliteEnabled})
+          }
+        />
+      )}
+      {display.hasMap && (
+        <IconButton
+          isFloating
+          icon={display.isDiagramVisible ? MapIcon : Radar}
+          label={display.isDiagramVisible ? 'Show map' : 'Show diagram'}
+          onPress={display.toggleDiagram}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,54 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import LocateOff from 'lucide-react-native/icons/locate-off';
+import type {ReactElement} from 'react';
+import {match} from 'ts-pattern';
+
+import {formatDistance} from '@/models/geometry';
+
+import {StatusBanner} from '../StatusBanner';
+import type {PinPickerController} from './usePinPicker';
+
+/** The outcome of the picker's last position request. It clears when the pin is moved by hand. */
+export function PositionStatusBanner({
+  picker,
+}: {
+  picker: PinPickerController;
+}): ReactElement | null {
+  const alternative = picker.display.isDiagramVisible
+    ? ''
+    : ', or drag the map';
+  return match(picker.currentPosition.outcome)
+    .with(undefined, () => null)
+    .with({status: 'available'}, ({accuracyMeters}) => (
+      <StatusBanner
+        tone="success"
+        icon={LocateFixed}
+        message={`At your location, accurate to about ${formatDistance(accuracyMeters)}.`}
+      />
+    ))
+    .with({status: 'imprecise'}, ({accuracyMeters, coordinates}) => (
+      <StatusBanner
+        tone="warning"
+        message={`Your location may be off by ${formatDistance(accuracyMeters)}.`}
+        action={{
+          label: 'Use anyway',
+          onPress: () => picker.movePinTo(coordinates),
+        }}
+      />
+    ))
+    .with({status: 'denied'}, () => (
+      <StatusBanner
+        tone="warning"
+        icon={LocateOff}
+        message={`Location access is off. Allow it in your phone’s settings${alternative}.`}
+      />
+    ))
+    .with({status: 'unavailable'}, () => (
+      <StatusBanner
+        tone="warning"
+        icon={LocateOff}
+        message={`Could not find your location. Check that location is on${alternative}.`}
+      />
+    ))
+    .exhaustive();
+}
