@@ -2,7 +2,6 @@
 
 import json
 import time
-from functools import cache
 from typing import Any
 
 import httpx
@@ -16,14 +15,11 @@ MAX_ADDRESS_LENGTH = 100
 MAX_MATCH_COUNT = 50
 MAX_RESPONSE_SIZE_BYTES = 1_000_000
 
+http_client = httpx.Client(headers={"User-Agent": "Doormark"})
+
 
 class ProviderUnavailableError(Exception):
     """The provider gave no usable answer. The message never contains the address."""
-
-
-@cache
-def get_http_client() -> httpx.Client:
-    return httpx.Client(headers={"User-Agent": "Doormark"})
 
 
 def fetch_matches(address: str, deadline: float) -> list[AddressMatch]:
@@ -38,7 +34,7 @@ def fetch_matches(address: str, deadline: float) -> list[AddressMatch]:
 
 
 def _download_body(address: str, deadline: float) -> bytes:
-    with get_http_client().stream(
+    with http_client.stream(
         "GET",
         f"{settings.CENSUS_GEOCODER_URL.rstrip('/')}/locations/onelineaddress",
         params={"address": address, "benchmark": "Public_AR_Current", "format": "json"},

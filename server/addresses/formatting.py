@@ -2,7 +2,7 @@
 
 import re
 
-from addresses.vocabulary import DIRECTIONALS
+from addresses.vocabulary import DIRECTIONALS, FULL_WORDS
 
 UPPER_CASE_WORDS = DIRECTIONALS | {"US", "SR", "CR", "FM", "IH", "AFB", "JFK", "MLK", "II", "III"}
 LOWER_CASE_WORDS = frozenset({"OF", "THE", "AND", "AT", "ON", "IN", "BY", "DE", "DEL", "DU"})
@@ -10,13 +10,19 @@ LOWER_CASE_WORDS = frozenset({"OF", "THE", "AND", "AT", "ON", "IN", "BY", "DE", 
 
 def format_name(name: str) -> str:
     """Formats a street or a city: "E MCKINLEY AVE NW" becomes "E McKinley Ave NW"."""
-    words = name.upper().split()
+    words = re.sub(r"\bMC ", "MC", name.upper()).split()
     return " ".join(
         word.lower()
         if word in LOWER_CASE_WORDS and 0 < index < len(words) - 1
         else re.sub(r"[\w']+", lambda part: _format_word(part[0]), word)
         for index, word in enumerate(words)
     )
+
+
+def format_city(city: str) -> str:
+    """The provider abbreviates some cities: "SHAKER HTS" becomes "Shaker Heights"."""
+    name, _, last_word = city.upper().rpartition(" ")
+    return format_name(f"{name} {FULL_WORDS.get(last_word, last_word)}" if name else city)
 
 
 def format_address_line(house_number: str, street: str) -> str:

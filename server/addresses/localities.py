@@ -4,6 +4,7 @@ from bisect import bisect_left
 from collections import Counter, defaultdict
 from functools import cache
 from itertools import takewhile
+from threading import Lock
 
 import zipcodes
 
@@ -49,9 +50,14 @@ class StateLocalities:
         return sorted(cities, key=lambda city: (-self._postcode_counts_by_city[city], city))
 
 
-@cache
+_load_state_localities = cache(StateLocalities)
+_load_lock = Lock()
+
+
 def get_state_localities(state_code: str) -> StateLocalities:
-    return StateLocalities(state_code)
+    # Without the lock, each of a state's first concurrent searches would load its data.
+    with _load_lock:
+        return _load_state_localities(state_code)
 
 
 def _filter_by_prefix(sorted_values: list[str], prefix: str) -> list[str]:

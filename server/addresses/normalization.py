@@ -21,7 +21,8 @@ def abbreviate_word(word: str) -> str:
 
 
 def expand_word(word: str) -> str:
-    return FULL_WORDS.get(abbreviate_word(word), word)
+    abbreviation = abbreviate_word(word)
+    return FULL_WORDS.get(abbreviation, abbreviation)
 
 
 def abbreviate_words(text: str) -> list[str]:

@@ -3,7 +3,7 @@ from dataclasses import dataclass, field
 from functools import partial
 
 from addresses.completion import find_pinned_addresses
-from addresses.formatting import format_address_line, format_name
+from addresses.formatting import format_address_line, format_city
 from addresses.geocoding import GeocodingResult, geocode_queries
 from addresses.matches import AddressMatch
 from addresses.models import Address
@@ -70,7 +70,7 @@ def _build_results(matches: list[AddressMatch], query: ParsedQuery) -> list[Sear
         SearchResult(
             address=address,
             address_line=format_address_line(match.house_number, match.street),
-            city=format_name(match.city),
+            city=format_city(match.city),
             is_exact_match=is_exact_match(match, query),
         )
         for match, address in zip(matches, store_matches(matches), strict=True)

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 
 from django.db.models import Q
 
-from addresses.formatting import format_address_line, format_name
+from addresses.formatting import format_address_line, format_city
 from addresses.matches import AddressMatch
 from addresses.models import Address
 from addresses.normalization import build_name_key, build_number_key, split_leading_directional
@@ -24,7 +24,7 @@ def build_address(match: AddressMatch) -> Address:
         segment_key=match.segment_key,
         completion_key=f"{build_number_key(match.house_number)} {name_key}",
         address_line=format_address_line(match.house_number, match.street),
-        city=format_name(match.city),
+        city=format_city(match.city),
         state_code=match.state_code,
         postcode=match.postcode,
         lat=match.lat,

@@ -1,4 +1,7 @@
-"""Street words and their abbreviations, after USPS Publication 28."""
+"""Street words and their abbreviations, after USPS Publication 28.
+
+Stored address keys are built from these tables, so a change needs a migration that rebuilds them.
+"""
 
 
 def _parse_spellings(table: str) -> list[list[str]]:
@@ -41,13 +44,12 @@ _ORDINALS = _parse_spellings("""
     15TH/FIFTEENTH 16TH/SIXTEENTH 17TH/SEVENTEENTH 18TH/EIGHTEENTH 19TH/NINETEENTH 20TH/TWENTIETH
 """)
 
-_ENTRIES = _DIRECTIONALS + _PRIMARY_SUFFIXES + _SECONDARY_SUFFIXES + _OTHER_WORDS + _ORDINALS
+_ENTRIES = _DIRECTIONALS + _PRIMARY_SUFFIXES + _SECONDARY_SUFFIXES + _OTHER_WORDS
 
-ABBREVIATIONS = {spelling: entry[0] for entry in _ENTRIES for spelling in entry} | {
-    "SAINT": "ST",
-    "SAINTE": "STE",
-    "DOCTOR": "DR",
-}
+# Abbreviated, these words of a name look like a suffix or a unit.
+TITLES = {"SAINT": "ST", "SAINTE": "STE", "DOCTOR": "DR"}
+
+ABBREVIATIONS = {word: entry[0] for entry in _ENTRIES + _ORDINALS for word in entry} | TITLES
 FULL_WORDS = {entry[0]: entry[1] for entry in _ENTRIES if len(entry) > 1}
 
 DIRECTIONALS = frozenset(entry[0] for entry in _DIRECTIONALS)

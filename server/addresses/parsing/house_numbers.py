@@ -5,6 +5,8 @@ from addresses.parsing.tokens import Token, join_words, split_segments
 from addresses.parsing.units import introduces_identifier
 from addresses.vocabulary import NUMBER_WORDS
 
+_MAX_RANGE_SPAN = 100
+
 HOUSE_NUMBER_PATTERN = re.compile(
     r"""
     (?: \d+[ -]\d/\d                          # 720 1/2
@@ -30,7 +32,11 @@ def split_at_house_number(tokens: list[Token]) -> tuple[list[Token], str, list[T
 
 
 def simplify_house_number(house_number: str) -> str:
-    """Returns the form that the provider's ranges hold: no fraction, letter suffix or space."""
+    """Returns the form that the provider holds: no fraction, letter suffix, range or space."""
+    # "313-317" is a range, whereas "112-10" and "91-1001" are single numbers.
+    bounds = re.fullmatch(r"(\d{3,})-(\d+)", house_number)
+    if bounds and 0 < int(bounds[2]) - int(bounds[1]) < _MAX_RANGE_SPAN:
+        return bounds[1]
     return re.sub(r"[ -]\d/\d$|-?[A-Z]$| ", "", house_number)
 
 

@@ -10,6 +10,7 @@ from addresses.vocabulary import (
     ROUTE_QUALIFIERS,
     ROUTE_WORDS,
     SUFFIXES,
+    TITLES,
 )
 
 _ROUTE_PREFIX_WORDS = DIRECTIONALS | ROUTE_QUALIFIERS | ROUTE_WORDS | {"RD", "AVE"}
@@ -71,7 +72,7 @@ def is_whole_street(tokens: list[Token]) -> bool:
 
 def _ends_street(tokens: list[Token], index: int) -> bool:
     token, preceding_tokens = tokens[index], tokens[:index]
-    if token.abbreviation in PRIMARY_SUFFIXES:
+    if token.abbreviation in PRIMARY_SUFFIXES and token.word not in TITLES:
         # After a directional alone, the word may begin the name: "W St Clair", "N Avenue 54".
         return has_street_name(preceding_tokens) or index == len(tokens) - 1
     if token.abbreviation in DIRECTIONALS:

@@ -4,6 +4,9 @@ from dataclasses import dataclass
 
 from addresses.normalization import abbreviate_word, fold_text
 
+# Bounds the work of the rules that compare each position with every other.
+MAX_TOKEN_COUNT = 40
+
 _TOKEN_PATTERN = re.compile(
     r"""
       (?P<separator> [,;:|()\[\]\r\n\t] | (?<=\s)[-/]+(?=\s) )
@@ -61,7 +64,7 @@ def tokenize_query(query: str) -> list[Token]:
             word = fold_text(match[0])
             tokens.append(Token(match[0], word, abbreviate_word(word), starts_segment))
         starts_segment = bool(match["separator"])
-    return tokens
+    return tokens[:MAX_TOKEN_COUNT]
 
 
 def join_words(tokens: list[Token]) -> str:

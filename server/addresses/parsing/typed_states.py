@@ -97,11 +97,11 @@ def _estimate_state_likelihood(
     follows_known_city = bool(find_city_starts(preceding_tokens, localities))
 
     # "Port Washington" is a city. "Delaware" is one too, unless another city precedes it.
-    for city_index in find_city_starts(tokens, localities):
-        is_postal_city = localities.has_postal_city(join_words(tokens[city_index:]))
-        is_longer_name = city_index < state_index and state_text not in STATE_NAMES
-        if is_longer_name or (is_postal_city and not follows_known_city):
-            return _Likelihood.UNLIKELY
+    ends_longer_city = state_text not in STATE_NAMES and any(
+        index < state_index for index in find_city_starts(tokens, localities)
+    )
+    if ends_longer_city or (localities.has_postal_city(state_text) and not follows_known_city):
+        return _Likelihood.UNLIKELY
     if _has_text_after_street(preceding_tokens):
         return _Likelihood.CERTAIN
 

@@ -9,7 +9,7 @@ from addresses.tests.provider_stub import ProviderStub
 def provider(monkeypatch):
     stub = ProviderStub()
     client = httpx.Client(transport=httpx.MockTransport(stub.handle_request))
-    monkeypatch.setattr(census, "get_http_client", lambda: client)
+    monkeypatch.setattr(census, "http_client", client)
     return stub
 
 

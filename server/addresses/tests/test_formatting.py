@@ -1,6 +1,6 @@
 import pytest
 
-from addresses.formatting import format_name
+from addresses.formatting import format_city, format_name
 
 
 @pytest.mark.parametrize(
@@ -12,3 +12,11 @@ from addresses.formatting import format_name
 )
 def test_format_name_restores_display_case(expected_name):
     assert format_name(expected_name.upper()) == expected_name
+
+
+@pytest.mark.parametrize(
+    ("city", "expected_city"),
+    [("SHAKER HTS", "Shaker Heights"), ("ST PAUL", "St Paul"), ("MC LEAN", "McLean")],
+)
+def test_format_city_repairs_postal_spellings(city, expected_city):
+    assert format_city(city) == expected_city

@@ -120,6 +120,7 @@ def test_zip_forms(typed_postcode, expected_prefix):
         ("MAIN ST", "ST CLAIRSVILLE"),
         ("W ST CLAIR", "CLEVELAND"),
         ("BROADWAY", "GROVE CITY"),
+        ("DEER RUN", "SAINT PARIS"),
         ("MAIN ST", "GROVE CI"),
         ("STATE ROUTE 45", "NOWHEREVILLE"),
     ],

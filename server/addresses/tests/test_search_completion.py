@@ -35,6 +35,12 @@ def test_conflicting_text_is_not_completed(request_search, pinned_address, query
     assert request_search(query, state_code).json()["results"] == []
 
 
+def test_digit_completes_to_an_ordinal(request_search):
+    AddressFactory(address_line="100 5th St", has_community_pin=True)
+
+    assert request_search("100 5").json()["results"][0]["addressLine"] == "100 5th St"
+
+
 def test_address_that_was_only_searched_is_not_completed(request_search, provider):
     provider.matches = [AddressMatchFactory()]
     request_search("100 E Main St")

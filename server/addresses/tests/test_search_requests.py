@@ -28,6 +28,8 @@ def test_request_has_the_selected_state_and_no_unit_or_other_state(request_searc
         ("1 Elm St NE", ["1 ELM ST NE, OH", "1 ELM ST, OH"]),
         ("1 Elm Boulev", ["1 ELM BOULEV, OH", "1 ELM BLVD, OH"]),
         ("1 1/2 Elm St", ["1 1/2 ELM ST, OH", "1 ELM ST, OH"]),
+        ("313-317 Elm St", ["313-317 ELM ST, OH", "313 ELM ST, OH"]),
+        ("112-10 Elm St", ["112-10 ELM ST, OH"]),
         ("1 Elm Ct", ["1 ELM CT, OH"]),
     ],
 )

@@ -73,3 +73,10 @@ def test_florida_with_a_partial_zip_is_not_a_floor():
     parsed_query = parse_query("400 Ocean Dr Miami Beach FL 33", "FL")[0]
 
     assert (parsed_query.unit_number, parsed_query.postcode_prefix) == ("", "33")
+
+
+@pytest.mark.parametrize(
+    ("state_name", "state_code"), [("New Hampshire", "IL"), ("New York", "PA")]
+)
+def test_state_whose_last_word_is_a_city_is_removed_whole(state_name, state_code):
+    assert parse_query(f"100 Main St {state_name}", state_code)[0].ignored_text == state_name
