@@ -1,0 +1,14 @@
+import {Buffer} from 'buffer';
+
+import type {CryptoAdapter} from '@/platform/crypto';
+
+/** Real cryptography, through the Web Crypto API of Node or the browser. */
+export const webCrypto: CryptoAdapter = {
+  subtle: crypto.subtle,
+  generateRandomBytes: byteCount =>
+    crypto.getRandomValues(new Uint8Array(byteCount)),
+  encodeUtf8: text => new Uint8Array(Buffer.from(text, 'utf8')),
+  decodeUtf8: bytes => Buffer.from(bytes).toString('utf8'),
+  encodeBase64: bytes => Buffer.from(bytes).toString('base64'),
+  decodeBase64: text => new Uint8Array(Buffer.from(text, 'base64')),
+};
