@@ -1,0 +1,5 @@
+export interface SignInCode {
+  email: string;
+  code: string;
+  receivedAt: string;
+}
