@@ -1,0 +1,106 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type {ReactElement} from 'react';
+import {useForm} from 'react-hook-form';
+import {View} from 'react-native';
+
+import {ApiError} from '@/api/apiError';
+import {AppText} from '@/components/AppText';
+import {FormTextField} from '@/components/FormTextField';
+import {LabeledButton} from '@/components/LabeledButton';
+import {ScreenFooter} from '@/components/ScreenFooter';
+import {ScreenScrollView} from '@/components/ScreenScrollView';
+import {StatusBanner} from '@/components/StatusBanner';
+import {useIsOnline} from '@/hooks/useIsOnline';
+import {useServiceMutation} from '@/hooks/useServiceMutation';
+import {SIGN_IN_CODE_LENGTH, signInFormSchema} from '@/models/signIn';
+import {requestSignInCode} from '@/services/account/accountService';
+
+import {describeSignInError} from '../describeSignInError';
+
+interface EmailStepProps {
+  initialEmail: string;
+  onCodeSent: (email: string) => void;
+}
+
+export function EmailStep({
+  initialEmail,
+  onCodeSent,
+}: EmailStepProps): ReactElement {
+  const isOnline = useIsOnline();
+  const codeRequest = useServiceMutation(requestSignInCode);
+  const {control, handleSubmit} = useForm({
+    resolver: zodResolver(signInFormSchema),
+    defaultValues: {email: initialEmail},
+  });
+  const submitEmail = handleSubmit(({email}) => {
+    if (isOnline && !codeRequest.isPending) {
+      codeRequest.mutate(email, {onSuccess: () => onCodeSent(email)});
+    }
+  });
+  // A user who left this screen to read the email still has a valid code.
+  const mayHaveCode =
+    codeRequest.error instanceof ApiError &&
+    codeRequest.error.code === 'rate_limited';
+
+  return (
+    <>
+      <ScreenScrollView contentContainerClassName="gap-4 pt-4">
+        <View className="gap-2 pb-2">
+          <AppText role="heading" variant="display">
+            What’s your email?
+          </AppText>
+          <AppText color="textSecondary">
+            {`We’ll send you a ${SIGN_IN_CODE_LENGTH}-digit code. No password needed.`}
+          </AppText>
+        </View>
+        <FormTextField
+          control={control}
+          name="email"
+          label="Email"
+          placeholder="name@example.com"
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          autoFocus
+          enterKeyHint="send"
+          onSubmitEditing={() => submitEmail()}
+        />
+        {!isOnline && (
+          <StatusBanner
+            tone="warning"
+            icon={CloudOff}
+            message="Signing in needs a connection. Your saved places work without one."
+          />
+        )}
+        {isOnline && codeRequest.isError && (
+          <StatusBanner
+            tone="danger"
+            message={describeSignInError(codeRequest.error)}
+            action={
+              mayHaveCode
+                ? {
+                    label: 'I have a code',
+                    onPress: () => onCodeSent(codeRequest.variables),
+                  }
+                : undefined
+            }
+          />
+        )}
+        <AppText variant="caption" color="textSecondary">
+          An account lets you share entrances and turn on backup. Signing in
+          uploads none of your places, and other users never see your email.
+        </AppText>
+      </ScreenScrollView>
+      <ScreenFooter>
+        <LabeledButton
+          label="Send code"
+          isDisabled={!isOnline}
+          isLoading={codeRequest.isPending}
+          onPress={submitEmail}
+        />
+      </ScreenFooter>
+    </>
+  );
+}
