@@ -43,9 +43,7 @@ def store_snapshot(user: User, installation_id: str, payload: dict[str, Any]) ->
                 newest.save(update_fields=("created_at", "installation_id"))
                 return newest
 
-            for evicted_snapshot in existing_snapshots[MAX_SNAPSHOT_COUNT - 1 :]:
-                evicted_snapshot.delete()
-            return user.snapshots.create(
+            snapshot = user.snapshots.create(
                 installation_id=installation_id,
                 created_at=created_at,
                 place_count=len(payload["places"]),
@@ -54,6 +52,9 @@ def store_snapshot(user: User, installation_id: str, payload: dict[str, Any]) ->
                 size_bytes=len(content),
                 content_sha256=content_sha256,
             )
+            for evicted_snapshot in existing_snapshots[MAX_SNAPSHOT_COUNT - 1 :]:
+                evicted_snapshot.delete()
+            return snapshot
     except OSError as error:
         raise _report_storage_failure(error) from error
 
