@@ -1,0 +1,88 @@
+import dayjs from 'dayjs';
+
+import type {ProgressListener} from '@/models/backupProgress';
+import {createRecoveryKey, RECOVERY_KEY_LENGTH} from '@/models/recoveryKey';
+import {getCurrentTimestamp} from '@/models/timestamps';
+import type {FileDeliveryResult, OutgoingFile} from '@/platform/files';
+import {reportError} from '@/services/errorReporting';
+import type {ServiceContext} from '@/services/serviceContext';
+import {saveSettings} from '@/services/settingsService';
+
+import {readExportFile, serializeExportFile} from './exportFile';
+import {readLocalPayload} from './localPayload';
+import {beginStage} from './progressReporting';
+
+/** Exists only in memory, while the Export screen is open. */
+export interface PreparedExport {
+  recoveryKey: string;
+  file: OutgoingFile;
+  sizeBytes: number;
+  placeCount: number;
+  createdAt: string;
+  dataRevision: number;
+}
+
+export type DeliveryMethod = 'saveFile' | 'shareFile';
+
+/** Encrypts the local data with a new key, and verifies that Import can read the result. */
+export async function prepareExport(
+  context: ServiceContext,
+  {onProgress}: {onProgress?: ProgressListener} = {},
+): Promise<PreparedExport> {
+  const cryptoAdapter = context.platform.crypto;
+  const {payload, settings} = await readLocalPayload(context, onProgress);
+
+  await beginStage('encrypting', onProgress);
+  const createdAt = getCurrentTimestamp();
+  const recoveryKey = createRecoveryKey(
+    cryptoAdapter.generateRandomBytes(RECOVERY_KEY_LENGTH),
+  );
+  const text = await serializeExportFile(
+    cryptoAdapter,
+    {payload, createdAt},
+    recoveryKey,
+  );
+  // Each export has its own key, so it must not overwrite an earlier file of the same day.
+  const name = `doormark-${dayjs(createdAt).format('YYYY-MM-DD-HHmmss')}.json`;
+  const sizeBytes = cryptoAdapter.encodeUtf8(text).length;
+
+  await readExportFile(cryptoAdapter, {
+    file: {name, sizeBytes, readText: async () => text},
+    recoveryKey,
+    onProgress:
+      onProgress &&
+      (progress => onProgress({...progress, stage: 'validating'})),
+  });
+  return {
+    recoveryKey,
+    file: {name, mimeType: 'application/json', text},
+    sizeBytes,
+    placeCount: payload.places.length,
+    createdAt,
+    dataRevision: settings.dataRevision,
+  };
+}
+
+/** Opens the system's save or share dialog, and records the export unless it is canceled. */
+export async function deliverExport(
+  context: ServiceContext,
+  {
+    preparedExport: {file, createdAt, dataRevision},
+    method,
+  }: {preparedExport: PreparedExport; method: DeliveryMethod},
+): Promise<FileDeliveryResult> {
+  const result = await context.platform.files[method](file);
+  if (result === 'completed') {
+    // The file is delivered even if this write fails.
+    await saveSettings(context, {lastExport: {createdAt, dataRevision}}).catch(
+      error => reportError(context.platform.crashReporter, error),
+    );
+  }
+  return result;
+}
+
+export function deleteTemporaryFiles({
+  platform,
+}: ServiceContext): Promise<void> {
+  return platform.files.deleteTemporaryFiles();
+}
