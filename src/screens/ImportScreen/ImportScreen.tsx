@@ -1,12 +1,32 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 
 import {ScreenContainer} from '@/components/ScreenContainer';
 import {ScreenHeader} from '@/components/ScreenHeader';
+import {showToast} from '@/components/showToast';
+import {useServiceMutation} from '@/hooks/useServiceMutation';
+import type {PickedFile} from '@/platform/files';
+import {pickImportFile} from '@/services/backup/importService';
+
+import {FileSelectionStep} from './components/FileSelectionStep';
+import {KeyEntryStep} from './components/KeyEntryStep';
 
 export function ImportScreen(): ReactElement {
+  const [file, setFile] = useState<PickedFile | null>(null);
+  const pickMutation = useServiceMutation(pickImportFile, {
+    onSuccess: pickedFile => setFile(pickedFile ?? file),
+    onError: () => showToast('Could not open that file. Try again.'),
+  });
   return (
     <ScreenContainer>
       <ScreenHeader title="Import" />
+      {file ? (
+        <KeyEntryStep file={file} onPickFile={pickMutation.mutate} />
+      ) : (
+        <FileSelectionStep
+          isPicking={pickMutation.isPending}
+          onPickFile={pickMutation.mutate}
+        />
+      )}
     </ScreenContainer>
   );
 }

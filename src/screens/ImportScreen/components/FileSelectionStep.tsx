@@ -1,0 +1,50 @@
+import FileLock from 'lucide-react-native/icons/file-lock';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import type {ReactElement} from 'react';
+
+import {PageHeading} from '@/components/backup/PageHeading';
+import {InfoRow} from '@/components/InfoRow';
+import {LabeledButton} from '@/components/LabeledButton';
+import {ScreenFooter} from '@/components/ScreenFooter';
+import {ScreenScrollView} from '@/components/ScreenScrollView';
+import {RECOVERY_KEY_LENGTH} from '@/models/recoveryKey';
+
+interface FileSelectionStepProps {
+  isPicking: boolean;
+  onPickFile: () => void;
+}
+
+export function FileSelectionStep({
+  isPicking,
+  onPickFile,
+}: FileSelectionStepProps): ReactElement {
+  return (
+    <>
+      <ScreenScrollView contentContainerClassName="gap-5 pt-3">
+        <PageHeading
+          title="Choose your export"
+          description="Nothing on this phone changes until you have seen what is in it. You need two things:"
+        />
+        <InfoRow
+          icon={FileLock}
+          title="The export file"
+          description="Its name starts with “doormark”, unless you renamed it."
+        />
+        <InfoRow
+          icon={KeyRound}
+          title="Its recovery key"
+          description={`The ${RECOVERY_KEY_LENGTH} characters you saved when you made that file.`}
+        />
+      </ScreenScrollView>
+      <ScreenFooter>
+        <LabeledButton
+          label="Choose file"
+          icon={FolderOpen}
+          isLoading={isPicking}
+          onPress={onPickFile}
+        />
+      </ScreenFooter>
+    </>
+  );
+}

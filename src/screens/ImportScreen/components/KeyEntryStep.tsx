@@ -1,0 +1,132 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useEffect, type ReactElement} from 'react';
+import {useForm, useWatch} from 'react-hook-form';
+import {View} from 'react-native';
+import {z} from 'zod';
+
+import {AppText} from '@/components/AppText';
+import {
+  describeFailure,
+  FAILURE_MESSAGES,
+} from '@/components/backup/backupMessages';
+import {BackupProgressBar} from '@/components/backup/BackupProgressBar';
+import {FileCard} from '@/components/backup/FileCard';
+import {FormTextField} from '@/components/FormTextField';
+import {LabeledButton} from '@/components/LabeledButton';
+import {ScreenFooter} from '@/components/ScreenFooter';
+import {ScreenScrollView} from '@/components/ScreenScrollView';
+import {StatusBanner} from '@/components/StatusBanner';
+import {TextAction} from '@/components/TextAction';
+import {useProgressMutation} from '@/hooks/useProgressMutation';
+import {RestoreSheet} from '@/modals/RestoreSheet/RestoreSheet';
+import {formatFileSize, isExportFileTooLarge} from '@/models/backupLimits';
+import {normalizeRecoveryKey, RECOVERY_KEY_LENGTH} from '@/models/recoveryKey';
+import type {PickedFile} from '@/platform/files';
+import {getFailureReason} from '@/services/backup/failureReason';
+import {previewImport} from '@/services/backup/importService';
+
+const keyFormSchema = z.object({
+  recoveryKey: z.string().trim().min(1, 'Enter the recovery key.'),
+});
+
+interface KeyEntryStepProps {
+  file: PickedFile;
+  onPickFile: () => void;
+}
+
+function isDecryptionFailure(error: unknown): boolean {
+  return getFailureReason(error) === 'decryptionFailed';
+}
+
+export function KeyEntryStep({
+  file,
+  onPickFile,
+}: KeyEntryStepProps): ReactElement {
+  const {control, handleSubmit, setError, clearErrors} = useForm({
+    resolver: zodResolver(keyFormSchema),
+    defaultValues: {recoveryKey: ''},
+  });
+  const typedKey = useWatch({control, name: 'recoveryKey'});
+  const {mutate, reset, data, error, progress, isPending, submittedAt} =
+    useProgressMutation((context, recoveryKey: string, {onProgress}) =>
+      previewImport(context, {file, recoveryKey, onProgress}),
+    );
+
+  // Another file keeps the typed key, but not the previous file's result.
+  useEffect(() => {
+    reset();
+    clearErrors();
+  }, [file, reset, clearErrors]);
+
+  const submitKey = handleSubmit(({recoveryKey}) =>
+    mutate(recoveryKey, {
+      onError: importError => {
+        if (isDecryptionFailure(importError)) {
+          setError('recoveryKey', {message: FAILURE_MESSAGES.decryptionFailed});
+        }
+      },
+    }),
+  );
+  const isTooLarge = isExportFileTooLarge(file.sizeBytes);
+  return (
+    <>
+      {/* No page heading: the field must stay above the keyboard on a small phone. */}
+      <ScreenScrollView contentContainerClassName="gap-4 pt-2">
+        <FileCard
+          name={file.name}
+          details={formatFileSize(file.sizeBytes)}
+          accessory={
+            <TextAction
+              label="Change"
+              accessibilityLabel="Change file"
+              onPress={onPickFile}
+            />
+          }
+        />
+        {isTooLarge && (
+          <StatusBanner tone="danger" message={FAILURE_MESSAGES.fileTooLarge} />
+        )}
+        <View className="gap-1.5">
+          <FormTextField
+            control={control}
+            name="recoveryKey"
+            label="Recovery key"
+            placeholder="Type or paste the key"
+            autoCapitalize="characters"
+            autoComplete="off"
+            autoCorrect={false}
+            spellCheck={false}
+            returnKeyType="go"
+            onSubmitEditing={() => submitKey()}
+          />
+          <AppText variant="caption" color="textSecondary">
+            {normalizeRecoveryKey(typedKey).length} of {RECOVERY_KEY_LENGTH}{' '}
+            characters. Capitals, spaces and hyphens do not matter.
+          </AppText>
+        </View>
+        {isDecryptionFailure(error) ? (
+          <StatusBanner
+            tone="neutral"
+            message="Nothing was changed. Each export has its own key. If this is the right one, the file is damaged or is not a Doormark export."
+          />
+        ) : (
+          error && (
+            <StatusBanner tone="danger" message={describeFailure(error)} />
+          )
+        )}
+      </ScreenScrollView>
+      <ScreenFooter>
+        {isPending ? (
+          <BackupProgressBar progress={progress ?? {stage: 'decrypting'}} />
+        ) : (
+          <LabeledButton
+            label="Unlock file"
+            isDisabled={isTooLarge}
+            onPress={submitKey}
+          />
+        )}
+      </ScreenFooter>
+      {data && <RestoreSheet key={submittedAt} initialPreview={data} />}
+    </>
+  );
+}
