@@ -1,12 +1,22 @@
 import type {ReactElement} from 'react';
 
-import {ScreenContainer} from '@/components/ScreenContainer';
-import {ScreenHeader} from '@/components/ScreenHeader';
+import {PendingReadScreen} from '@/components/PendingReadScreen';
+import {usePlaceDetails} from '@/hooks/usePlaces';
+import type {StackScreenProps} from '@/navigation/routes';
 
-export function EntranceEditorScreen(): ReactElement {
+import {EntranceEditor} from './components/EntranceEditor';
+
+export function EntranceEditorScreen({
+  route: {params},
+}: StackScreenProps<'EntranceEditor'>): ReactElement {
+  const detailsQuery = usePlaceDetails(params.address.id);
+  if (detailsQuery.data === undefined) {
+    return <PendingReadScreen title="My entrance" query={detailsQuery} />;
+  }
   return (
-    <ScreenContainer>
-      <ScreenHeader title="EntranceEditor" />
-    </ScreenContainer>
+    <EntranceEditor
+      {...params}
+      entrance={detailsQuery.data?.entrance ?? null}
+    />
   );
 }

@@ -1,0 +1,116 @@
+import {useNavigation} from '@react-navigation/native';
+import {useEffect, useState, type ReactElement} from 'react';
+import {View} from 'react-native';
+import {useKeyboardState} from 'react-native-keyboard-controller';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {LabeledButton} from '@/components/LabeledButton';
+import {MAP_TOOLBAR_HEIGHT} from '@/components/map/MapToolbar';
+import {PinPicker} from '@/components/map/PinPicker';
+import {usePinPicker} from '@/components/map/usePinPicker';
+import {ScreenContainer} from '@/components/ScreenContainer';
+import {ScreenFooter} from '@/components/ScreenFooter';
+import {ScreenScrollView} from '@/components/ScreenScrollView';
+import {showToast} from '@/components/showToast';
+import {SaveErrorBanner} from '@/components/StorageErrorBanner';
+import {DiscardChangesGuard} from '@/modals/DiscardChangesGuard';
+import {FarFromAddressSheet} from '@/modals/FarFromAddressSheet';
+import type {Coordinates} from '@/models/coordinates';
+import type {PinnedEntrance} from '@/models/personalEntrance';
+import {getAddressCoordinates, type PlaceAddress} from '@/models/savedPlace';
+import {RADII} from '@/theme/tokens';
+
+import {useEntranceForm} from '../useEntranceForm';
+import {EditorToolbar} from './EditorToolbar';
+import {EntranceLabelField} from './EntranceLabelField';
+import {PinReadout} from './PinReadout';
+import {RemoveEntranceSheet} from './RemoveEntranceSheet';
+
+interface EntranceEditorProps {
+  address: PlaceAddress;
+  entrance: PinnedEntrance | null;
+  initialCoordinates?: Coordinates;
+}
+
+export function EntranceEditor({
+  address,
+  entrance,
+  initialCoordinates,
+}: EntranceEditorProps): ReactElement {
+  const navigation = useNavigation();
+  const topInset = useSafeAreaInsets().top + MAP_TOOLBAR_HEIGHT;
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
+  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
+  const [successMessage, setSuccessMessage] = useState<string | null>(null);
+  const addressCoordinates = getAddressCoordinates(address);
+  const picker = usePinPicker({
+    initialCoordinates: initialCoordinates ?? entrance ?? addressCoordinates,
+  });
+  const form = useEntranceForm({
+    address,
+    initialLabel: entrance?.label ?? '',
+    picker,
+    onSaved: () => setSuccessMessage('Entrance saved'),
+  });
+
+  useEffect(() => {
+    if (successMessage) {
+      navigation.goBack();
+      showToast(successMessage);
+    }
+  }, [navigation, successMessage]);
+
+  return (
+    <ScreenContainer isUnderStatusBar>
+      <PinPicker
+        picker={picker}
+        entrance={{
+          layer: 'personal',
+          address: addressCoordinates,
+          previousPin: entrance,
+        }}
+        topInset={topInset}
+        bottomInset={RADII.panel}
+        className="-mb-6 flex-1">
+        <EditorToolbar
+          picker={picker}
+          onRemove={entrance ? () => setIsConfirmingRemoval(true) : undefined}
+        />
+      </PinPicker>
+      <View className="max-h-[65%] rounded-t-panel bg-surface pt-gutter">
+        <ScreenScrollView contentContainerClassName="gap-3 pb-0">
+          {!isKeyboardVisible && (
+            <PinReadout pin={picker.coordinates} address={addressCoordinates} />
+          )}
+          <EntranceLabelField control={form.control} />
+        </ScreenScrollView>
+        <ScreenFooter>
+          {form.hasSaveFailed && <SaveErrorBanner />}
+          <LabeledButton
+            label="Save my entrance"
+            isLoading={form.isSaving}
+            onPress={form.submitEntrance}
+          />
+        </ScreenFooter>
+      </View>
+      <FarFromAddressSheet
+        isOpen={form.isConfirmingDistance}
+        pin={picker.coordinates}
+        address={addressCoordinates}
+        confirmLabel="Save anyway"
+        onConfirm={form.confirmDistance}
+        onCancel={form.cancelConfirmation}
+      />
+      <RemoveEntranceSheet
+        isOpen={isConfirmingRemoval}
+        placeId={address.id}
+        onClose={() => setIsConfirmingRemoval(false)}
+        onRemoved={() => setSuccessMessage('Entrance removed')}
+      />
+      <DiscardChangesGuard
+        hasChanges={form.hasChanges && successMessage === null}
+        message="Your changes to the pin and its label are not saved."
+      />
+    </ScreenContainer>
+  );
+}

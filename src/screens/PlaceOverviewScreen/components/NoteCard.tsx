@@ -1,0 +1,52 @@
+import Lock from 'lucide-react-native/icons/lock';
+import Plus from 'lucide-react-native/icons/plus';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+
+import {AppIcon} from '@/components/AppIcon';
+import {AppText} from '@/components/AppText';
+import {ListRow} from '@/components/ListRow';
+import {TextAction} from '@/components/TextAction';
+import {formatDate} from '@/models/dateFormats';
+import type {PrivateNote} from '@/models/privateNote';
+
+interface NoteCardProps {
+  note: PrivateNote | null;
+  onEdit: () => void;
+}
+
+export function NoteCard({note, onEdit}: NoteCardProps): ReactElement {
+  if (!note) {
+    return (
+      <ListRow
+        icon={StickyNote}
+        title="Add a private note"
+        accessory={<AppIcon icon={Plus} />}
+        onPress={onEdit}
+        className="rounded-card border-b-0 bg-surfaceMuted px-4"
+      />
+    );
+  }
+  return (
+    <View className="gap-1.5 rounded-card bg-surfaceMuted px-4 py-3.5">
+      <View className="z-10 flex-row items-center gap-1.5">
+        <AppIcon icon={Lock} color="textSecondary" size={14} />
+        <View className="flex-1 flex-row flex-wrap gap-x-2">
+          <AppText variant="label" color="textSecondary">
+            Private note
+          </AppText>
+          <AppText
+            variant="caption"
+            color="textSecondary">{`Edited ${formatDate(note.updatedAt)}`}</AppText>
+        </View>
+        <TextAction
+          label="Edit"
+          accessibilityLabel="Edit note"
+          onPress={onEdit}
+        />
+      </View>
+      <AppText selectable>{note.text}</AppText>
+    </View>
+  );
+}

@@ -1,0 +1,77 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Star from 'lucide-react-native/icons/star';
+import UserPen from 'lucide-react-native/icons/user-pen';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+
+import {AppText} from '@/components/AppText';
+import {IconButton} from '@/components/IconButton';
+import {ApproximateLocationTag, InlineTag} from '@/components/InlineTag';
+import {
+  formatFullAddress,
+  formatLocality,
+  formatStreetLine,
+} from '@/models/addressFormats';
+import type {PlaceAddress} from '@/models/savedPlace';
+import {countCharacters} from '@/models/text';
+
+// A longer name in the title size would push the entrance and note out of view.
+const MAX_TITLE_SIZE_NAME_LENGTH = 40;
+
+interface PlaceHeadingProps {
+  address: PlaceAddress;
+  name: string;
+  isFavorite: boolean;
+  hasEntrance: boolean;
+  onRename: () => void;
+  onToggleFavorite: () => void;
+}
+
+export function PlaceHeading({
+  address,
+  name,
+  isFavorite,
+  hasEntrance,
+  onRename,
+  onToggleFavorite,
+}: PlaceHeadingProps): ReactElement {
+  const isUserAdded = address.providerRef === null;
+  return (
+    <View className="gap-1.5">
+      <View className="gap-0.5">
+        <View className="z-10 -my-2.5 -mr-3 flex-row items-start">
+          <AppText
+            role="heading"
+            variant={
+              countCharacters(name) > MAX_TITLE_SIZE_NAME_LENGTH
+                ? 'headline'
+                : 'title'
+            }
+            className="flex-1 py-2.5">
+            {name}
+          </AppText>
+          <IconButton
+            icon={Pencil}
+            label="Rename"
+            color="textSecondary"
+            onPress={onRename}
+          />
+          <IconButton
+            icon={Star}
+            label={isFavorite ? 'Remove from favorites' : 'Add to favorites'}
+            color={isFavorite ? 'favorite' : 'textSecondary'}
+            isFilled={isFavorite}
+            onPress={onToggleFavorite}
+          />
+        </View>
+        <AppText variant="caption" color="textSecondary">
+          {name === formatStreetLine(address)
+            ? formatLocality(address)
+            : formatFullAddress(address)}
+        </AppText>
+      </View>
+      {isUserAdded && <InlineTag icon={UserPen} label="Added by you" />}
+      {!isUserAdded && !hasEntrance && <ApproximateLocationTag />}
+    </View>
+  );
+}

@@ -1,0 +1,82 @@
+import type {ReactElement} from 'react';
+
+import {showToast} from '@/components/showToast';
+import {DeletePlaceSheet} from '@/modals/DeletePlaceSheet';
+import {ModalSheet} from '@/modals/ModalSheet';
+import type {PlaceAddress} from '@/models/savedPlace';
+
+import {AddDoorForm} from './AddDoorForm';
+import {PlaceMenuSheet} from './PlaceMenuSheet';
+import {RenameForm} from './RenameForm';
+import {useContributeAction} from '../community/useContributeAction';
+
+export type PlaceSheetName = 'menu' | 'rename' | 'addDoor' | 'unsave';
+
+interface PlaceSheetsProps {
+  address: PlaceAddress;
+  name: string;
+  isSaved: boolean;
+  openSheetName: PlaceSheetName | null;
+  onSheetChange: (sheetName: PlaceSheetName | null) => void;
+  onOpenDoor: (door: PlaceAddress) => void;
+  onUnsaved: () => void;
+}
+
+/** The menu, and the sheets that its actions open. */
+export function PlaceSheets({
+  address,
+  name,
+  isSaved,
+  openSheetName,
+  onSheetChange,
+  onOpenDoor,
+  onUnsaved,
+}: PlaceSheetsProps): ReactElement {
+  const {openContribute, requirementSheet} = useContributeAction(address);
+  const closeSheet = (): void => onSheetChange(null);
+  return (
+    <>
+      <PlaceMenuSheet
+        isOpen={openSheetName === 'menu'}
+        title={name}
+        isSaved={isSaved}
+        onClose={closeSheet}
+        onRename={() => onSheetChange('rename')}
+        onAddDoor={() => onSheetChange('addDoor')}
+        onUnsave={() => onSheetChange('unsave')}
+        onContribute={() => {
+          closeSheet();
+          openContribute();
+        }}
+      />
+      <ModalSheet
+        isOpen={openSheetName === 'rename'}
+        title="Rename place"
+        onClose={closeSheet}>
+        <RenameForm address={address} name={name} onRenamed={closeSheet} />
+      </ModalSheet>
+      <ModalSheet
+        isOpen={openSheetName === 'addDoor'}
+        title="Add another door"
+        subtitle={`It gets its own pin and note at ${address.addressLine}.`}
+        onClose={closeSheet}>
+        <AddDoorForm
+          address={address}
+          onAdded={door => {
+            closeSheet();
+            onOpenDoor(door);
+            showToast('Door added');
+          }}
+        />
+      </ModalSheet>
+      <DeletePlaceSheet
+        isOpen={openSheetName === 'unsave'}
+        place={{id: address.id, customName: name}}
+        actionLabel="Unsave"
+        onClose={closeSheet}
+        onDeleted={onUnsaved}
+      />
+      {requirementSheet}
+    </>
+  );
+}
