@@ -5,13 +5,13 @@ from django.db.models import QuerySet
 from django.http import HttpRequest
 
 from accounts.models import Session, User
-from common.admin import NoAddOrDeleteMixin
+from common.admin import ActionOnlyAdmin
 
 admin.site.unregister(Group)
 
 
 @admin.register(User)
-class UserAdmin(NoAddOrDeleteMixin, admin.ModelAdmin[User]):
+class UserAdmin(ActionOnlyAdmin[User]):
     list_display = ("email", "is_active", "is_staff", "created_at")
     list_filter = ("is_active", "is_staff")
     search_fields = ("email",)

@@ -16,6 +16,9 @@ class NormalizedEmailField(serializers.EmailField):
     def to_internal_value(self, data: Any) -> str:
         email = User.objects.normalize_email(super().to_internal_value(data))
         local_part, _, domain = email.rpartition("@")
+        if local_part.startswith('"'):
+            # A quoted local part can hold control characters that a mail header cannot.
+            self.fail("invalid")
         try:
             return (local_part.encode("ascii") + b"@" + domain.encode("idna")).decode()
         except UnicodeError:

@@ -1,5 +1,10 @@
+from typing import TypeVar
+
+from django.contrib import admin
 from django.db.models import Model
 from django.http import HttpRequest
+
+ModelType = TypeVar("ModelType", bound=Model)
 
 
 class NoAddOrDeleteMixin:
@@ -10,3 +15,10 @@ class NoAddOrDeleteMixin:
 
     def has_delete_permission(self, request: HttpRequest, obj: Model | None = None) -> bool:
         return False
+
+
+class ActionOnlyAdmin(NoAddOrDeleteMixin, admin.ModelAdmin[ModelType]):
+    """Records change only through list actions, because a form would write without their locks."""
+
+    def has_change_permission(self, request: HttpRequest, obj: ModelType | None = None) -> bool:
+        return obj is None and super().has_change_permission(request)

@@ -45,7 +45,7 @@ def forbid_unknown_properties(
     result: dict[str, Any], generator: SchemaGenerator, **kwargs: Any
 ) -> dict[str, Any]:
     """A postprocessing hook that documents the behavior of each StrictSerializer."""
-    for name, schema in result["components"]["schemas"].items():
+    for name, schema in result["components"].get("schemas", {}).items():
         component = generator.registry[name, "schemas"]
         if isinstance(component.object, StrictSerializer):
             schema["additionalProperties"] = False

@@ -1,6 +1,8 @@
 import json
 import math
+import re
 from collections.abc import Mapping
+from itertools import islice
 from typing import IO, Any
 
 from rest_framework.exceptions import ParseError
@@ -11,6 +13,11 @@ from common.errors import ApiError, ErrorCode
 DEFAULT_MAX_BODY_SIZE_BYTES = 4096
 MAX_NESTING_DEPTH = 32
 NESTING_MESSAGE = f"The request body is nested deeper than {MAX_NESTING_DEPTH} levels."
+
+# Parsing can take 25 times the memory of the text. The largest backup has about 1,000,000 tokens.
+MAX_TOKEN_COUNT = 2_000_000
+# Matches a string, the start of an object or array, or any other literal.
+TOKEN_PATTERN = re.compile(rb'"(?:[^"\\]++|\\.)*+"?|[{\[]|[-+.\w]+')
 
 
 class BoundedJSONParser(BaseParser):
@@ -33,10 +40,15 @@ class BoundedJSONParser(BaseParser):
         if len(body) > max_size_bytes:
             message = f"The request body exceeds {max_size_bytes} bytes."
             raise ApiError(413, ErrorCode.PAYLOAD_TOO_LARGE, message)
+        if any(islice(TOKEN_PATTERN.finditer(body), MAX_TOKEN_COUNT, None)):
+            message = f"The request body has more than {MAX_TOKEN_COUNT} keys and values."
+            raise ApiError(413, ErrorCode.PAYLOAD_TOO_LARGE, message)
 
         try:
             document = json.loads(
-                body, parse_float=_parse_finite_float, parse_constant=_parse_finite_float
+                body.decode("utf-8-sig"),
+                parse_float=_parse_finite_float,
+                parse_constant=_parse_finite_float,
             )
         except RecursionError:
             raise ParseError(NESTING_MESSAGE) from None

@@ -4,12 +4,12 @@ from django.http import HttpRequest
 from django.urls import reverse
 from django.utils.html import format_html
 
-from common.admin import NoAddOrDeleteMixin
+from common.admin import ActionOnlyAdmin
 from community.models import CommunityPin, Contribution
 from community.pins import hide_pin, reactivate_pin
 
 
-class ContributionInline(NoAddOrDeleteMixin, admin.TabularInline[Contribution, CommunityPin]):
+class ContributionInline(admin.TabularInline[Contribution, CommunityPin]):
     model = Contribution
     fields = readonly_fields = ("kind", "user", "created_at")
     ordering = ("created_at",)
@@ -19,7 +19,7 @@ class ContributionInline(NoAddOrDeleteMixin, admin.TabularInline[Contribution, C
 
 
 @admin.register(CommunityPin)
-class CommunityPinAdmin(NoAddOrDeleteMixin, admin.ModelAdmin[CommunityPin]):
+class CommunityPinAdmin(ActionOnlyAdmin[CommunityPin]):
     list_display = (
         "address",
         "label",

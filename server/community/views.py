@@ -8,7 +8,7 @@ from rest_framework.viewsets import ViewSet
 
 from accounts.authentication import get_request_user
 from common.openapi import RETRY_AFTER_HEADER, describe_errors
-from common.serializers import validate_body, validate_data
+from common.serializers import validate_body
 from community.contributions import ContributionRequest, submit_contribution
 from community.models import MAX_IDEMPOTENCY_KEY_LENGTH
 from community.pins import get_active_pin
@@ -31,6 +31,11 @@ class PinViewSet(ViewSet):
     authentication_classes = ()
     permission_classes = ()
 
+    # Shared by all requests, because building a serializer deep-copies each of its fields.
+    # `run_validation` and `to_representation` keep no per-request state.
+    query_serializer = PinQuerySerializer()
+    response_serializer = PinResponseSerializer()
+
     @extend_schema(
         operation_id="getPin",
         parameters=[PinQuerySerializer],
@@ -38,8 +43,9 @@ class PinViewSet(ViewSet):
     )
     def retrieve(self, request: Request) -> Response:
         """Returns the active community pin of an address, or null."""
-        place_key = validate_data(PinQuerySerializer, request.query_params)["place_key"]
-        return Response(PinResponseSerializer({"pin": get_active_pin(place_key)}).data)
+        place_key = self.query_serializer.run_validation(request.query_params)["place_key"]
+        pin = get_active_pin(place_key)
+        return Response(self.response_serializer.to_representation({"pin": pin}))
 
 
 class ContributionViewSet(ViewSet):

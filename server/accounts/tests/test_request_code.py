@@ -57,6 +57,7 @@ def test_response_is_the_same_for_known_and_unknown_addresses(is_active):
         "",
         "dana",
         "dana@",
+        '"dana"@example.com',
         None,
         42,
         "dana\x00@example.com",

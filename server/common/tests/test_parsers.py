@@ -26,6 +26,20 @@ def test_oversized_body_is_refused_without_reading_it_all():
     assert stream.tell() == 6
 
 
+@pytest.mark.parametrize("body", [b"[{},{},{}]", b"[1,-2e3,null]", b'{"a":["b"]}'])
+def test_body_with_too_many_tokens_is_refused(monkeypatch, body):
+    monkeypatch.setattr("common.parsers.MAX_TOKEN_COUNT", 3)
+
+    with pytest.raises(ApiError, match="more than 3 keys and values"):
+        parse_stream(io.BytesIO(body))
+
+
+def test_string_counts_as_one_token(monkeypatch):
+    monkeypatch.setattr("common.parsers.MAX_TOKEN_COUNT", 1)
+
+    assert parse_stream(io.BytesIO(rb'"a \" [{}, 1] \\"')) == 'a " [{}, 1] \\'
+
+
 def test_body_at_the_depth_limit_is_parsed():
     assert len(parse_stream(io.BytesIO(b"[" * 32 + b"]" * 32))) == 1
 

@@ -85,5 +85,6 @@ def test_reactivation_requires_exactly_one_pin(admin_client, address):
     assert get_active_pin(address.provider_ref) is None
 
 
-def test_pin_cannot_be_deleted(admin_client, pin):
-    assert admin_client.post(f"{LIST_URL}{pin.id}/delete/", {"post": "yes"}).status_code == 403
+@pytest.mark.parametrize("page", ["change", "delete"])
+def test_pin_cannot_be_edited_or_deleted(admin_client, pin, page):
+    assert admin_client.post(f"{LIST_URL}{pin.id}/{page}/", {"post": "yes"}).status_code == 403

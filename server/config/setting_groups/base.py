@@ -90,7 +90,8 @@ DATABASES["default"]["OPTIONS"] = {
     "pool": {
         "min_size": 1,
         "max_size": env.int("DATABASE_POOL_SIZE", default=10),
-        "timeout": 5,
+        # Below the app's 15 s request timeout, so that an outage gives it a 503.
+        "timeout": 10,
         # Bounds the pool's exponential backoff, and so the recovery time after an outage.
         "reconnect_timeout": 5,
     },
@@ -162,7 +163,7 @@ LOGGING = {
         },
     },
     "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "redacting"}},
-    "root": {"handlers": ["console"], "level": "INFO"},
+    "root": {"handlers": ["console"], "level": "WARNING"},
     "loggers": {
         # Removes Django's default handlers, which bypass the formatter.
         "django": {"handlers": []},
