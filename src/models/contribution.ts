@@ -1,8 +1,10 @@
+import {formatShortAddress} from './addressFormats';
 import {
   hasSameContent,
   type CommunityPinCache,
   type PinContent,
 } from './communityPin';
+import type {PlaceAddress} from './savedPlace';
 
 export type ContributionKind = 'new' | 'correction' | 'confirmation';
 
@@ -28,6 +30,18 @@ export interface Contribution extends ContributionDraft {
   errorCode: string | null;
   attemptCount: number;
   nextAttemptAt: string | null;
+}
+
+/** Null for a place that the user added. All doors at an address share its pin. */
+export function getContributionAddress(
+  address: PlaceAddress,
+): ContributionAddress | null {
+  return address.providerRef
+    ? {
+        placeKey: address.providerRef,
+        addressText: formatShortAddress({...address, unitNumber: null}),
+      }
+    : null;
 }
 
 function getContributionKind(
