@@ -1,12 +1,57 @@
-import type {ReactElement} from 'react';
+import {invariant, pick} from 'es-toolkit';
+import {useState, type ReactElement} from 'react';
 
-import {ScreenContainer} from '@/components/ScreenContainer';
-import {ScreenHeader} from '@/components/ScreenHeader';
+import {CommunityPinPlaceholder} from '@/components/contribution/CommunityPinPlaceholder';
+import {ScreenScrollView} from '@/components/ScreenScrollView';
+import {useCommunityPin} from '@/hooks/useCommunityPin';
+import {usePlaceDetails} from '@/hooks/usePlaces';
+import {SheetScreen} from '@/modals/SheetScreen';
+import type {CommunityPinCache} from '@/models/communityPin';
+import {getContributionAddress} from '@/models/contribution';
+import {getAddressCoordinates} from '@/models/savedPlace';
+import type {StackScreenProps} from '@/navigation/routes';
 
-export function ContributeScreen(): ReactElement {
+import {ContributeForm} from './components/ContributeForm';
+
+export function ContributeScreen({
+  route,
+}: StackScreenProps<'Contribute'>): ReactElement {
+  const {address} = route.params;
+  const contributionAddress = getContributionAddress(address);
+  invariant(
+    contributionAddress,
+    `Contribute requires a providerRef: placeId=${address.id}`,
+  );
+  const entrance = usePlaceDetails(address.id).data?.entrance;
+  const {pin, status, refresh} = useCommunityPin(address.providerRef);
+
+  // Fixed once known, so that a refresh cannot retarget the form to an unseen pin.
+  const [targetPin, setTargetPin] = useState<CommunityPinCache | null>();
+  if (targetPin === undefined && (pin || status !== 'loading')) {
+    setTargetPin(pin);
+  }
+
+  if (targetPin === undefined) {
+    return (
+      <SheetScreen
+        title="Contribute"
+        subtitle={contributionAddress.addressText}>
+        <ScreenScrollView contentContainerClassName="py-6">
+          <CommunityPinPlaceholder status="loading" onRetry={refresh} />
+        </ScreenScrollView>
+      </SheetScreen>
+    );
+  }
   return (
-    <ScreenContainer>
-      <ScreenHeader title="Contribute" />
-    </ScreenContainer>
+    <SheetScreen
+      title={targetPin ? 'Suggest correction' : 'Share new entrance'}
+      subtitle={contributionAddress.addressText}>
+      <ContributeForm
+        contributionAddress={contributionAddress}
+        addressCoordinates={getAddressCoordinates(address)}
+        targetPin={targetPin}
+        entranceCoordinates={entrance ? pick(entrance, ['lat', 'lon']) : null}
+      />
+    </SheetScreen>
   );
 }

@@ -1,0 +1,45 @@
+import type {ReactElement} from 'react';
+
+import {showSaveErrorToast} from '@/components/showToast';
+import {useServiceMutation} from '@/hooks/useServiceMutation';
+import type {Contribution} from '@/models/contribution';
+import {removeContribution} from '@/services/community/contributionQueue';
+
+import {ConfirmationSheet} from './ConfirmationSheet';
+
+const CONSEQUENCES: Record<Contribution['state'], string> = {
+  pending_local: 'We’ll stop trying to send it.',
+  sent: 'It is being sent right now and may still arrive.',
+  accepted: 'It leaves this list only. The community pin stays public.',
+  rejected: 'Its pin and label are removed from this phone.',
+};
+
+export interface ContributionSheetProps {
+  contribution: Contribution;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function DeleteContributionSheet({
+  contribution,
+  isOpen,
+  onClose,
+}: ContributionSheetProps): ReactElement {
+  const removal = useServiceMutation(removeContribution, {
+    onError: showSaveErrorToast,
+    onSettled: onClose,
+  });
+  return (
+    <ConfirmationSheet
+      isOpen={isOpen}
+      title="Delete this contribution?"
+      message={`${CONSEQUENCES[contribution.state]} Your own entrance and note are not affected.`}
+      cancelLabel="Keep"
+      confirmLabel="Delete"
+      isDestructive
+      isConfirming={removal.isPending}
+      onCancel={onClose}
+      onConfirm={() => removal.mutate(contribution.id)}
+    />
+  );
+}
