@@ -1,4 +1,4 @@
-"""Creates the accounts and community pins of seed.json. Existing rows are left as they are."""
+"""Creates the sample addresses, and the accounts and pins of seed.json, where absent."""
 
 import json
 from pathlib import Path
@@ -25,10 +25,16 @@ def seed_accounts() -> None:
         _get_or_create_user(email)
 
 
+def seed_addresses() -> dict[str, Address]:
+    """Stores every fixture, so that a sample place accepts contributions without a search."""
+    addresses = store_matches([_build_match(fixture) for fixture in ADDRESS_FIXTURES])
+    return dict(zip((fixture["name"] for fixture in ADDRESS_FIXTURES), addresses, strict=True))
+
+
 @transaction.atomic
-def seed_pins() -> list[Address]:
+def seed_pins(addresses_by_name: dict[str, Address]) -> list[Address]:
     """Returns the addresses of the sample pins."""
-    addresses = store_matches([_find_fixture(sample["addressName"]) for sample in SEED["pins"]])
+    addresses = [addresses_by_name[sample["addressName"]] for sample in SEED["pins"]]
     for address, sample in zip(addresses, SEED["pins"], strict=True):
         if not address.community_pins.exists():
             _create_pin(address, sample)
@@ -59,8 +65,7 @@ def _get_or_create_user(email: str) -> User:
     return user
 
 
-def _find_fixture(name: str) -> AddressMatch:
-    fixture = {fixture["name"]: fixture for fixture in ADDRESS_FIXTURES}[name]
+def _build_match(fixture: dict[str, Any]) -> AddressMatch:
     return AddressMatch(
         house_number=fixture["houseNumber"],
         street=fixture["street"],

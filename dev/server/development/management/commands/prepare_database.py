@@ -3,7 +3,7 @@ from typing import Any
 from django.core.management import BaseCommand, CommandParser, call_command
 
 from development.databases import create_database_if_absent
-from development.seeding import SEED, seed_accounts, seed_pins
+from development.seeding import SEED, seed_accounts, seed_addresses, seed_pins
 
 
 class Command(BaseCommand):
@@ -25,5 +25,5 @@ class Command(BaseCommand):
         self.stdout.write(f"Test logins: {', '.join(SEED['testLogins'])}")
         self.stdout.write("Admin login: {email} / {password}".format(**SEED["operator"]))
         self.stdout.write("Sample addresses with a community pin:")
-        for address in seed_pins():
+        for address in seed_pins(seed_addresses()):
             self.stdout.write(f"  {address}")
