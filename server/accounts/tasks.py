@@ -1,3 +1,4 @@
+import logging
 from datetime import timedelta
 
 from celery import shared_task
@@ -8,6 +9,8 @@ from django.utils import timezone
 
 from accounts.models import Session, SignInChallenge
 from accounts.sign_in_limits import CODE_LIFETIME, FAILURE_LIMIT
+
+logger = logging.getLogger(__name__)
 
 
 class EmailDeliveryError(Exception):
@@ -30,7 +33,8 @@ def send_sign_in_email(email: str, code: str) -> None:
     try:
         send_mail(f"{code} is your Doormark sign-in code", body, None, [email])
     except OSError as error:
-        raise EmailDeliveryError(type(error).__name__) from None
+        logger.warning("Could not send a sign-in email: %s", type(error).__name__)
+        raise EmailDeliveryError from None
 
 
 @shared_task

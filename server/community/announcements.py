@@ -8,7 +8,7 @@ from channels.layers import channel_layers
 
 logger = logging.getLogger(__name__)
 
-ANNOUNCEMENT_TIMEOUT_SECONDS = 1
+ANNOUNCEMENT_TIMEOUT_SECONDS = 2
 
 
 def build_group_name(place_key: str) -> str:

@@ -2,14 +2,20 @@
 
 from typing import Any
 
+from a2wsgi import WSGIMiddleware
 from channels.routing import ProtocolTypeRouter, URLRouter
 from channels.security.websocket import WebsocketDenier
-from django.core.asgi import get_asgi_application
+from django.core.wsgi import get_wsgi_application
 from django.urls import path, re_path
 
-http_application = get_asgi_application()
+# Threads start on demand. The limit leaves room for searches that wait on a slow provider.
+MAX_REQUEST_THREADS = 1000
 
-# Consumers import models, which need the set-up that `get_asgi_application` performs.
+# Every view is synchronous. Django's ASGI handler would start a thread for each request and
+# switch to it for each signal, middleware hook and view; this runs the request in a pooled thread.
+http_application = WSGIMiddleware(get_wsgi_application(), workers=MAX_REQUEST_THREADS)  # type: ignore[arg-type]
+
+# Consumers import models, which need the set-up that `get_wsgi_application` performs.
 from community.consumers import LivePinConsumer  # noqa: E402
 
 # Django's type stubs accept only HTTP views in a URL pattern.

@@ -130,6 +130,7 @@ def test_delivery_is_retried_until_smtp_accepts_it():
 
 
 def test_smtp_failure_does_not_log_the_recipient(caplog):
+    caplog.set_level("INFO")
     refusal = smtplib.SMTPRecipientsRefused({EMAIL: (450, b"Mailbox busy")})
     with mock.patch("accounts.tasks.send_mail", side_effect=[refusal, 1]):
         post_code_request()
