@@ -29,10 +29,11 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),
-      // No host other than the loopback address resolves.
       args: [
+        // No host other than the loopback address resolves.
         `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${LOOPBACK_HOST}`,
         '--no-proxy-server',
+        '--disable-gpu',
       ],
     },
   },

@@ -1,12 +1,11 @@
-import {once} from 'node:events';
-import {createServer, type Server} from 'node:http';
-import type {AddressInfo} from 'node:net';
-
 import {getRequestListener} from '@hono/node-server';
+import {once} from 'node:events';
+import {createServer, type RequestListener, type Server} from 'node:http';
+import type {AddressInfo, Socket} from 'node:net';
 
 export const LOOPBACK_HOST = '127.0.0.1';
 
-export interface HttpService {
+interface HttpService {
   url: string;
   server: Server;
   close: () => Promise<void>;
@@ -17,19 +16,33 @@ export function formatLoopbackUrl(port: number, protocol = 'http'): string {
 }
 
 /** `port` 0 selects a free port. */
-export async function serveHttp(
-  app: {fetch: Parameters<typeof getRequestListener>[0]},
+export async function serveRequests(
+  listener: RequestListener,
   port: number,
   host = LOOPBACK_HOST,
 ): Promise<HttpService> {
-  const server = createServer(getRequestListener(app.fetch)).listen(port, host);
-  await once(server, 'listening');
+  // server.closeAllConnections() would leave WebSocket connections open.
+  const sockets = new Set<Socket>();
+  const server = createServer(listener).on('connection', socket => {
+    sockets.add(socket);
+    socket.on('close', () => sockets.delete(socket));
+    socket.on('error', () => socket.destroy());
+  });
+  await once(server.listen(port, host), 'listening');
   return {
     url: formatLoopbackUrl((server.address() as AddressInfo).port),
     server,
     close: async () => {
-      server.close().closeAllConnections();
-      await once(server, 'close');
+      sockets.forEach(socket => socket.destroy());
+      await once(server.close(), 'close');
     },
   };
+}
+
+export function serveHonoApp(
+  app: {fetch: Parameters<typeof getRequestListener>[0]},
+  port: number,
+  host?: string,
+): Promise<HttpService> {
+  return serveRequests(getRequestListener(app.fetch), port, host);
 }

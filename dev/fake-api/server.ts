@@ -6,7 +6,11 @@ import {WebSocketServer, type WebSocket} from 'ws';
 
 import type {components} from '@/api/generated/schema';
 
-import {serveHttp} from '../serveHttp';
+import {
+  FAKE_API_SWITCHES_PATH,
+  SIGN_IN_CODES_PATH,
+} from '../preview/proxyRoutes';
+import {serveHonoApp} from '../serveHttp';
 import {createRoutes} from './routes';
 import {fakeApiSwitchesSchema, type FakeApiSwitches} from './switches';
 import type {SignInCode} from '../smtp-sink/signInCode';
@@ -70,9 +74,9 @@ export async function startFakeApi({
   });
 
   const app = new Hono()
-    .get('/sign-in-codes', context => context.json(signInCodes))
-    .get('/switches', context => context.json(switches))
-    .patch('/switches', async context => {
+    .get(SIGN_IN_CODES_PATH, context => context.json(signInCodes))
+    .get(FAKE_API_SWITCHES_PATH, context => context.json(switches))
+    .patch(FAKE_API_SWITCHES_PATH, async context => {
       const {data, error} = fakeApiSwitchesSchema.safeParse({
         ...switches,
         ...(await context.req.json()),
@@ -85,7 +89,7 @@ export async function startFakeApi({
     .route('/', routes)
     .notFound(context => context.json(ERRORS_BY_STATUS[404], 404));
 
-  const {url, server, close} = await serveHttp(app, port, host);
+  const {url, server, close} = await serveHonoApp(app, port, host);
   new WebSocketServer({server, path: '/pins/live'}).on(
     'connection',
     (socket, request) => {

@@ -5,13 +5,14 @@ import {Hono} from 'hono';
 import {simpleParser} from 'mailparser';
 import {SMTPServer} from 'smtp-server';
 
-import {formatLoopbackUrl, LOOPBACK_HOST, serveHttp} from '../serveHttp';
+import {SIGN_IN_CODES_PATH} from '../preview/proxyRoutes';
+import {formatLoopbackUrl, LOOPBACK_HOST, serveHonoApp} from '../serveHttp';
 import type {SignInCode} from './signInCode';
 
 interface SmtpSink {
   smtpUrl: string;
-  /** Responds with every `SignInCode` received, newest first. */
-  codesUrl: string;
+  /** Serves every `SignInCode` received, newest first, at `SIGN_IN_CODES_PATH`. */
+  httpUrl: string;
   close: () => Promise<void>;
 }
 
@@ -46,8 +47,8 @@ export async function startSmtpSink(
   const tcpServer = smtpServer.listen(0, LOOPBACK_HOST);
   await once(tcpServer, 'listening');
 
-  const httpService = await serveHttp(
-    new Hono().get('/', context => context.json(signInCodes)),
+  const httpService = await serveHonoApp(
+    new Hono().get(SIGN_IN_CODES_PATH, context => context.json(signInCodes)),
     0,
   );
   return {
@@ -55,7 +56,7 @@ export async function startSmtpSink(
       (tcpServer.address() as AddressInfo).port,
       'smtp',
     ),
-    codesUrl: httpService.url,
+    httpUrl: httpService.url,
     close: async () => {
       await httpService.close();
       await new Promise<void>(resolve => smtpServer.close(resolve));

@@ -26,7 +26,7 @@ interface BackendOptions {
 export interface Backend {
   name: 'django' | 'census' | 'fake-api';
   apiUrl: string;
-  signInCodesUrl: string;
+  signInCodesOrigin: string;
   /** Printable text that lists the test logins and seeded pins. */
   seedSummary: string;
 }
@@ -80,7 +80,7 @@ export async function startDjangoBackend(
   return {
     name: options.usesCensusGeocoder ? 'census' : 'django',
     apiUrl: formatLoopbackUrl(apiPort),
-    signInCodesUrl: smtpSink.codesUrl,
+    signInCodesOrigin: smtpSink.httpUrl,
     seedSummary,
   };
 }

@@ -5,9 +5,10 @@ import getPort from 'get-port';
 import {formatLoopbackUrl, LOOPBACK_HOST} from '../serveHttp';
 import {startDjangoBackend, type Backend} from './backend';
 import {findRedisServer} from './prerequisites';
-import {buildPreview, startPreviewServer} from './previewServer';
+import {startPreviewServer} from './previewServer';
 import {createManagementCommand} from './serverCommands';
 import {runCommand, ServiceGroup} from './serviceGroup';
+import {buildPreview} from './vite';
 
 interface DisposableStack {
   previewUrl: string;

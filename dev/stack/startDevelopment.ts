@@ -7,6 +7,7 @@ import {startDjangoBackend, type Backend} from './backend';
 import {requireFreePort, StackError} from './prerequisites';
 import {startPreviewServer} from './previewServer';
 import {ServiceGroup} from './serviceGroup';
+import {startViteServer} from './vite';
 import type {SignInCode} from '../smtp-sink/signInCode';
 
 const {values: flags} = parseArgs({
@@ -39,7 +40,7 @@ async function startBackend(
     return {
       name: 'fake-api',
       apiUrl: url,
-      signInCodesUrl: `${url}/sign-in-codes`,
+      signInCodesOrigin: url,
       seedSummary: 'The fake API starts empty. Its switches are in the panel.',
     };
   }
@@ -62,8 +63,8 @@ async function startServices(group: ServiceGroup): Promise<void> {
     : await requireFreePort('ADMIN_PORT', 8001);
 
   const backend = await startBackend(group, apiPort, adminPort);
-  const [previewUrl] = await Promise.all([
-    startPreviewServer(group, {backend, port: previewPort}),
+  const [viteUrl] = await Promise.all([
+    startViteServer(group, backend.name),
     group.startService(
       {
         name: 'metro',
@@ -78,6 +79,11 @@ async function startServices(group: ServiceGroup): Promise<void> {
       metroPort,
     ),
   ]);
+  const previewUrl = await startPreviewServer(group, {
+    backend,
+    port: previewPort,
+    viteUrl,
+  });
 
   const summaryLines = [
     '\nDoormark is running. Press Ctrl-C to stop.\n',

@@ -5,6 +5,7 @@ import type {CommunityPinCache} from '@/models/communityPin';
 import type {Contribution} from '@/models/contribution';
 
 import {buildPlaceAddress} from './builders';
+import type {DatabaseSeed, PlaceSeed} from './seedDatabase';
 
 type ServerPin = components['schemas']['CommunityPin'];
 // A mapped type, unlike an interface, is assignable to a seed's row type.
@@ -79,4 +80,12 @@ export function buildConflictingContribution(
     errorCode: 'stale_target_pin',
     ...overrides,
   });
+}
+
+/** Seeds `place` so that the Search tab lists it among the recent places. */
+export function buildRecentPlaceSeed(place: PlaceSeed = {}): DatabaseSeed {
+  return {
+    settings: {selectedState: 'OH'},
+    places: [{lastVisitedAt: '2026-01-07T15:00:00.000Z', ...place}],
+  };
 }
