@@ -84,6 +84,17 @@ describe('createNativeSql', () => {
     expect(await connection.execute('SELECT * FROM notes')).toHaveLength(1);
   });
 
+  it('finishes a queued write before it reopens the database', async () => {
+    const firstConnection = await openNotesDatabase();
+
+    const [, connection] = await Promise.all([
+      firstConnection.execute('INSERT INTO notes DEFAULT VALUES'),
+      sql.openConnection(),
+    ]);
+
+    expect(await connection.execute('SELECT * FROM notes')).toHaveLength(1);
+  });
+
   it('opens again after a failure to open', async () => {
     nativeSqliteMock.open.mockImplementationOnce(() => {
       throw new Error('DatabaseCannotBeOpened');

@@ -1,5 +1,5 @@
 import {DocumentDirectoryPath, mkdir} from '@dr.pogodin/react-native-fs';
-import {attempt} from 'es-toolkit';
+import {attempt, noop} from 'es-toolkit';
 import {
   NitroSQLite,
   open,
@@ -64,6 +64,8 @@ export function createNativeSql(): SqlAdapter {
         NSURLIsExcludedFromBackupKey: true,
       });
 
+      // `close` throws while operations are queued, so wait behind them first.
+      await database?.executeAsync('SELECT 1').catch(noop);
       database?.close();
       database = null;
       // A native connection outlives a JavaScript reload. `close` throws if there is none.
