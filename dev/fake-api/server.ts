@@ -100,11 +100,5 @@ export async function startFakeApi({
       socket.on('close', () => placeKeysBySocket.delete(socket));
     },
   );
-  return {
-    url,
-    close: () => {
-      placeKeysBySocket.forEach((_, socket) => socket.terminate());
-      return close();
-    },
-  };
+  return {url, close};
 }
