@@ -13,6 +13,7 @@ interface DiscardChangesGuardProps {
   /** Names what is lost. */
   message: string;
   title?: string;
+  cancelLabel?: string;
   /** Called before the screen closes. */
   onDiscard?: () => void;
 }
@@ -22,6 +23,7 @@ export function DiscardChangesGuard({
   hasChanges,
   message,
   title = 'Discard changes?',
+  cancelLabel = 'Keep editing',
   onDiscard,
 }: DiscardChangesGuardProps): ReactElement {
   const navigation = useNavigation();
@@ -43,7 +45,7 @@ export function DiscardChangesGuard({
       isOpen={blockedAction !== null}
       title={title}
       message={message}
-      cancelLabel="Keep editing"
+      cancelLabel={cancelLabel}
       confirmLabel="Discard"
       isDestructive
       onCancel={() => setBlockedAction(null)}
