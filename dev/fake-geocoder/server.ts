@@ -9,6 +9,8 @@ import {matchAddresses, type SampleAddress} from './matchAddresses';
 
 const HOSTNAME = '127.0.0.1';
 const MAX_ADDRESS_LENGTH = 100;
+const STREET_PATTERN =
+  /^(?:(?<preDirection>[NS][EW]?|[EW]) )?(?<streetName>.+?)(?: (?<suffixType>AVE|BLVD|CIR|DR|RD|SQ|ST|TRL|WAY))?(?: (?<suffixDirection>[NS][EW]?|[EW]))?$/;
 
 function serializeMatch(address: SampleAddress): object {
   const {houseNumber, stateCode, postcode, lat, lon} = address;
@@ -19,9 +21,7 @@ function serializeMatch(address: SampleAddress): object {
     streetName = street,
     suffixType = '',
     suffixDirection = '',
-  } = /^(?:(?<preDirection>[NS][EW]?|[EW]) )?(?<streetName>.+?)(?: (?<suffixType>AVE|BLVD|CIR|DR|RD|SQ|ST|TRL|WAY))?(?: (?<suffixDirection>[NS][EW]?|[EW]))?$/.exec(
-    street,
-  )?.groups ?? {};
+  } = STREET_PATTERN.exec(street)?.groups ?? {};
   return {
     // Derived from the coordinates so that editing addresses.json keeps the other ids stable.
     tigerLine: {side: 'L', tigerLineId: `${lat}${lon}`.replace(/\D/g, '')},
