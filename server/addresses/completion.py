@@ -8,6 +8,8 @@ from addresses.normalization import build_number_key, build_prefix_key, split_le
 from addresses.parsing.query import ParsedQuery
 
 MAX_COMPLETION_COUNT = 10
+# Bounds the rows that are read for the filters which the index does not cover.
+MAX_CANDIDATE_COUNT = 100
 
 
 def find_pinned_addresses(query: ParsedQuery) -> list[Address]:
@@ -17,11 +19,11 @@ def find_pinned_addresses(query: ParsedQuery) -> list[Address]:
         has_community_pin=True,
         state_code=query.state_code,
         completion_key__startswith=f"{build_number_key(query.house_number)} {name_prefix}",
-    )
-    if directional:
-        addresses = addresses.filter(
-            address_line__istartswith=f"{query.house_number} {directional}"
-        )
-    if query.postcode_prefix:
-        addresses = addresses.filter(postcode__startswith=query.postcode_prefix)
-    return list(addresses.order_by("completion_key")[:MAX_COMPLETION_COUNT])
+    ).order_by("completion_key")
+    if directional or query.postcode_prefix:
+        addresses = Address.objects.filter(
+            pk__in=addresses[:MAX_CANDIDATE_COUNT],
+            address_line__startswith=f"{query.house_number} {directional}".strip() + " ",
+            postcode__startswith=query.postcode_prefix,
+        ).order_by("completion_key")
+    return list(addresses[:MAX_COMPLETION_COUNT])

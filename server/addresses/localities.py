@@ -39,6 +39,10 @@ class StateLocalities:
     def has_postal_city(self, name: str) -> bool:
         return build_name_key(name) in self._postal_city_by_key
 
+    def get_postal_spelling(self, name: str) -> str:
+        """Returns "O FALLON" for "OFALLON", and `name` itself when it is no postal city."""
+        return self._postal_city_by_key.get(build_name_key(name), name)
+
     def complete_city(self, partial_name: str) -> list[str]:
         """Returns the postal cities that `partial_name` begins or is an alias of, largest first."""
         cities = self._postal_cities_by_key.get(build_name_key(partial_name))

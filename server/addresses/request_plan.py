@@ -67,7 +67,8 @@ def _list_batches(query: ParsedQuery) -> list[list[str]]:
     query = replace(query, house_number=simplify_house_number(query.house_number))
     cities = localities.complete_city(query.city) if query.city else []
     if not cities or localities.has_postal_city(query.city):
-        return [typed_batch, [_format_address(query)]]
+        postal_query = replace(query, city=localities.get_postal_spelling(query.city))
+        return [typed_batch, [_format_address(postal_query)]]
 
     expanded_batch = [
         _format_address(replace(query, city=city)) for city in cities[:MAX_EXPANDED_CITY_COUNT]

@@ -3,6 +3,7 @@
 from dataclasses import dataclass, replace
 
 from addresses.localities import StateLocalities, get_state_localities
+from addresses.normalization import abbreviate_word, expand_word
 from addresses.parsing.house_numbers import split_at_house_number
 from addresses.parsing.postcodes import POSTCODE_LENGTH, extract_postcode
 from addresses.parsing.splitting import split_street_and_city
@@ -15,7 +16,7 @@ from addresses.parsing.typed_states import (
 )
 from addresses.parsing.units import extract_units, format_unit
 from addresses.states import find_state_code
-from addresses.vocabulary import FULL_WORDS, PRIMARY_SUFFIXES
+from addresses.vocabulary import PRIMARY_SUFFIXES
 
 
 @dataclass(frozen=True)
@@ -89,11 +90,13 @@ def _list_other_states(
 def _complete_suffix(query: ParsedQuery) -> list[ParsedQuery]:
     """Reads "Main Stre" as Main St, so that results persist while the suffix is being typed."""
     name, _, last_word = query.street.rpartition(" ")
-    if not name or query.has_whole_street or query.has_locality:
-        return []
     suffixes = [
         suffix
         for suffix in PRIMARY_SUFFIXES
-        if FULL_WORDS.get(suffix, suffix).startswith(last_word)
+        if expand_word(suffix)[:-1].startswith(last_word)
+        # "Main Str" and "Main St S" are both whole, but only the first begins a suffix.
+        and (not query.has_whole_street or abbreviate_word(last_word) == suffix)
     ]
-    return [replace(query, street=f"{name} {suffixes[0]}")] if len(suffixes) == 1 else []
+    if not name or query.has_locality or len(suffixes) != 1:
+        return []
+    return [replace(query, street=f"{name} {suffixes[0]}")]

@@ -71,11 +71,16 @@ def _attach_street_endings(tokens: list[Token]) -> list[Token]:
 def _split_with_unknown_city(
     street: list[Token], segment: list[Token], localities: StateLocalities
 ) -> list[StreetAndCity]:
-    """`segment` is an unlisted or partial city, or has other text before a known city."""
+    """`segment` is an unlisted or partial city, or a known city beside other text."""
     splits = _split_after_street(street, segment)
     city_starts = find_city_starts(segment, localities)
     if not city_starts:
-        return splits
+        # A known city may precede a partial state or a remark: "Columbus Ohi".
+        return splits + [
+            replace(splits[0], city=segment[:length])
+            for length in reversed(range(1, len(segment)))
+            if localities.has_city(join_words(segment[:length]))
+        ]
     known_splits = _split_after_street(street, segment[city_starts[0] :])
     has_unit = any(is_bare_unit([token]) for token in segment[: city_starts[0]])
     return known_splits if has_unit else [splits[0], *known_splits]
@@ -129,10 +134,5 @@ def _split_segment(tokens: list[Token], localities: StateLocalities) -> list[Str
     if partial_splits:
         return partial_splits
     unit = list(takewhile(lambda token: token.has_digit, remainder))
-    city = remainder[len(unit) :]
-    # A known city may precede a partial state or a remark: "Columbus Ohi".
-    return [
-        StreetAndCity(street, city[:length], unit)
-        for length in range(len(city), -1, -1)
-        if length == len(city) or localities.has_city(join_words(city[:length]))
-    ]
+    splits = _split_with_unknown_city(street, remainder[len(unit) :], localities)
+    return [replace(split, unit=unit) for split in splits]

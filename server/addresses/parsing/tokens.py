@@ -30,6 +30,8 @@ _REWRITE_RULES = [
         (r"(?<=\d)\.5\b", " 1/2"),
         (r"\b0+(?=[1-9]\d*(?:ST|ND|RD|TH)\b)", ""),  # 05th
         (r"(?<=\d) (?=TH\b)", ""),  # 5 th
+        (r",(?= *JR\b)", " "),  # Martin Luther King, Jr. Blvd
+        (r"(?<=[A-Z]) & (?=[A-Z])", " and "),
         (r"(?<=[A-Z]{2})(?=\d{5}\b)", " "),  # OH43215
         (r"\b(APT|STE|SUITE|UNIT|BLDG|RM|FL|LOT|LT)-?(?=\d)", r"\1 "),  # Apt4
         (r"\b(\d+)(?=[A-Z]{3})", r"\1 "),  # 100Main

@@ -61,6 +61,8 @@ def test_house_number_forms(typed_number, expected_number):
         ("397 05th Ave", "5TH AVE"),
         ("48S 400E", "S 400 E"),
         ("100Main St", "MAIN ST"),
+        ("100 Lewis & Clark Blvd", "LEWIS AND CLARK BLVD"),
+        ("100 M L King, Jr. Dr", "M L KING JR DR"),
         ("412 First St., S.E.", "FIRST ST SE"),
         ("100 Cañada Rd", "CANADA RD"),
     ],

@@ -30,6 +30,9 @@ def test_request_has_the_selected_state_and_no_unit_or_other_state(request_searc
         ("1 1/2 Elm St", ["1 1/2 ELM ST, OH", "1 ELM ST, OH"]),
         ("313-317 Elm St", ["313-317 ELM ST, OH", "313 ELM ST, OH"]),
         ("112-10 Elm St", ["112-10 ELM ST, OH"]),
+        ("1 Elm Str", ["1 ELM STR, OH", "1 ELM ST, OH"]),
+        ("1 Elm St, Lima Ohi", ["1 ELM ST, LIMA OHI, OH", "1 ELM ST, LIMA, OH", "1 ELM ST, OH"]),
+        ("1 Elm St Larue", ["1 ELM ST, LARUE, OH", "1 ELM ST, LA RUE, OH", "1 ELM ST, OH"]),
         ("1 Elm Ct", ["1 ELM CT, OH"]),
     ],
 )
