@@ -5,7 +5,7 @@ import {foldText} from './text';
 // "Apt 4", "Suite 4" and "#4" name one door. "Building 4" and "Floor 4" do not.
 const INTERCHANGEABLE_DESIGNATORS = ['apt', 'ste', 'unit', 'no'];
 
-function normalizeUnit(unitNumber: string | null): string {
+export function normalizeUnit(unitNumber: string | null): string {
   const tokens = foldText(unitNumber ?? '').match(/\d+|[^\d\s#.,-]+/g) ?? [];
   return tokens
     .flatMap(token => listSpellings(token).slice(0, 1))

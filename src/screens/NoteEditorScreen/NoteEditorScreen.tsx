@@ -1,12 +1,31 @@
 import type {ReactElement} from 'react';
 
-import {ScreenContainer} from '@/components/ScreenContainer';
-import {ScreenHeader} from '@/components/ScreenHeader';
+import {PendingReadScreen} from '@/components/PendingReadScreen';
+import {useNoteDraft} from '@/hooks/useNoteDraft';
+import {usePlaceDetails} from '@/hooks/usePlaces';
+import type {StackScreenProps} from '@/navigation/routes';
 
-export function NoteEditorScreen(): ReactElement {
+import {NoteEditor} from './components/NoteEditor';
+
+export function NoteEditorScreen({
+  route,
+}: StackScreenProps<'NoteEditor'>): ReactElement {
+  const {address} = route.params;
+  const detailsQuery = usePlaceDetails(address.id);
+  const draftQuery = useNoteDraft(address);
+  if (detailsQuery.data === undefined || draftQuery.data === undefined) {
+    return (
+      <PendingReadScreen
+        title="Private note"
+        query={detailsQuery.isError ? detailsQuery : draftQuery}
+      />
+    );
+  }
   return (
-    <ScreenContainer>
-      <ScreenHeader title="NoteEditor" />
-    </ScreenContainer>
+    <NoteEditor
+      address={address}
+      details={detailsQuery.data}
+      draft={draftQuery.data}
+    />
   );
 }

@@ -1,0 +1,45 @@
+import {useEffect} from 'react';
+import {AppState} from 'react-native';
+import {useThrottledCallback} from 'use-debounce';
+
+import {useServiceMutation} from '@/hooks/useServiceMutation';
+import type {PlaceAddress} from '@/models/savedPlace';
+import {discardNoteDraft, saveNoteDraft} from '@/services/noteService';
+
+const DRAFT_WRITE_INTERVAL_MS = 400;
+
+/** Mutations in one scope run in order, so a draft write cannot follow the save that deletes it. */
+export const NOTE_MUTATION_SCOPE = {id: 'note'};
+
+interface DraftAutosave {
+  scheduleWrite: (text: string) => void;
+  flushWrite: () => void;
+  discardDraft: () => void;
+}
+
+export function useDraftAutosave(address: PlaceAddress): DraftAutosave {
+  const options = {scope: NOTE_MUTATION_SCOPE};
+  const writeMutation = useServiceMutation(saveNoteDraft, options);
+  const discardMutation = useServiceMutation(discardNoteDraft, options);
+  const scheduleWrite = useThrottledCallback(
+    (text: string) => writeMutation.mutate({address, text}),
+    DRAFT_WRITE_INTERVAL_MS,
+  );
+
+  // Timers stop in the background, where the system may kill the app.
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', () =>
+      scheduleWrite.flush(),
+    );
+    return () => subscription.remove();
+  }, [scheduleWrite]);
+
+  return {
+    scheduleWrite,
+    flushWrite: scheduleWrite.flush,
+    discardDraft: () => {
+      scheduleWrite.cancel();
+      discardMutation.mutate(address);
+    },
+  };
+}
