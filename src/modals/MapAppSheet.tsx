@@ -1,3 +1,6 @@
+import CarFront from 'lucide-react-native/icons/car-front';
+import MapPinned from 'lucide-react-native/icons/map-pinned';
+import Navigation from 'lucide-react-native/icons/navigation';
 import type {ReactElement} from 'react';
 import {Platform} from 'react-native';
 
@@ -9,6 +12,8 @@ import type {MapApp} from '@/models/settings';
 import {saveSettings} from '@/services/settingsService';
 
 import {OptionSheet} from './OptionSheet';
+
+const MAP_APP_ICONS = {google: MapPinned, apple: Navigation, waze: CarFront};
 
 interface MapAppSheetProps {
   isOpen: boolean;
@@ -34,6 +39,7 @@ export function MapAppSheet({
       options={listMapApps(Platform.OS).map(value => ({
         value,
         title: MAP_APP_NAMES[value],
+        icon: MAP_APP_ICONS[value],
       }))}
       selectedValue={settings.mapApp}
       onSelect={mapApp => {

@@ -1,3 +1,5 @@
+import {clamp} from 'es-toolkit';
+
 import type {MapCamera} from '@/platform/map';
 
 import type {Coordinates} from './coordinates';
@@ -5,7 +7,11 @@ import {projectCoordinates, unprojectPoint, type Point} from './mapProjection';
 
 /** Shows one building and the streets around it. */
 export const BUILDING_ZOOM = 18;
+/** Below this zoom, a pin covers more than a city block. */
+export const MIN_POSITIONING_ZOOM = 15;
 const MIN_FRAME_SIZE_DP = 32;
+// The smallest phone shows this much map on each side of the center.
+const VISIBLE_RADIUS_DP = 120;
 
 export interface Size {
   width: number;
@@ -62,4 +68,16 @@ export function fitCamera(
     y: (span.y * scale + padding.bottom - padding.top) / 2,
   };
   return {center: unprojectOffset(centerOffset, {center: start, zoom}), zoom};
+}
+
+/** The zoom that keeps `target` in view around `center`, as far as positioning a pin allows. */
+export function calculateZoomToInclude(
+  center: Coordinates,
+  target: Coordinates,
+): number {
+  const {x, y} = projectToOffset(target, {center, zoom: 0});
+  const zoom = Math.log2(
+    VISIBLE_RADIUS_DP / Math.max(Math.abs(x), Math.abs(y)),
+  );
+  return clamp(zoom, MIN_POSITIONING_ZOOM, BUILDING_ZOOM);
 }

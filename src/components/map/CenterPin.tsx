@@ -30,7 +30,7 @@ export function CenterPin({
       <Animated.View
         style={[StyleSheet.absoluteFill, styles.target, dragStyle]}>
         <View
-          className="h-10 w-10 items-center justify-center rounded-full border-[1.5px] bg-onFill/20"
+          className="h-10 w-10 items-center justify-center rounded-full border-2"
           style={{borderColor: color}}>
           <View className="h-1.5 w-3.5 rounded-full bg-scrim/30" />
         </View>

@@ -20,6 +20,7 @@ import {
   createPinMarker,
   type LayerPin,
 } from './markers';
+import {useLineColors} from './useLineColors';
 
 const RING_RADII_DP = range(56, 561, 56);
 
@@ -36,6 +37,7 @@ export function EntranceDiagram({
   viewport,
 }: EntranceDiagramProps): ReactElement {
   const colors = useThemeColors();
+  const lineColors = useLineColors();
   const {addressPoint, pinPoint, addressLabelPoint, distanceLabelPoint} =
     calculateDiagramLayout(address, pin?.coordinates ?? address, viewport);
   const addressMarker = createAddressMarker(address);
@@ -67,7 +69,7 @@ export function EntranceDiagram({
             y1={addressPoint.y}
             x2={pinPoint.x}
             y2={pinPoint.y}
-            stroke={colors[pin.layer]}
+            stroke={lineColors[pin.layer]}
             strokeWidth={3}
             strokeDasharray="0.1 7"
             strokeLinecap="round"

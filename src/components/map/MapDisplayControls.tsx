@@ -1,13 +1,15 @@
+import Compass from 'lucide-react-native/icons/compass';
 import Layers from 'lucide-react-native/icons/layers';
 import MapIcon from 'lucide-react-native/icons/map';
 import Navigation2 from 'lucide-react-native/icons/navigation-2';
-import Radar from 'lucide-react-native/icons/radar';
+
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {useServiceMutation} from '@/hooks/useServiceMutation';
 import {useSettings} from '@/hooks/useSettings';
 import {saveSettings} from '@/services/settingsService';
+import {mergeClassNames} from '@/theme/mergeClassNames';
 
 import {AppIcon} from '../AppIcon';
 import {AppText} from '../AppText';
@@ -16,12 +18,16 @@ import {showSaveErrorToast} from '../showToast';
 import {overlayStyles} from './overlayStyles';
 import type {MapDisplay} from './useMapDisplay';
 
-/** The satellite toggle, or the diagram's north arrow, above the map and diagram switch. */
+interface MapDisplayControlsProps {
+  display: MapDisplay;
+  isHorizontal?: boolean;
+}
+
+/** The satellite toggle, or the diagram's north arrow, and the map and diagram switch. */
 export function MapDisplayControls({
   display,
-}: {
-  display: MapDisplay;
-}): ReactElement {
+  isHorizontal = false,
+}: MapDisplayControlsProps): ReactElement {
   const {isSatelliteEnabled} = useSettings();
   const settingsMutation = useServiceMutation(saveSettings, {
     onError: showSaveErrorToast,
@@ -29,9 +35,12 @@ export function MapDisplayControls({
   return (
     <View
       style={overlayStyles.controls}
-      className="w-12 items-center gap-2 self-end">
+      className={mergeClassNames(
+        'items-center gap-2 self-end',
+        isHorizontal && 'flex-row',
+      )}>
       {display.isDiagramVisible ? (
-        <View aria-hidden className="items-center">
+        <View aria-hidden className="w-12 items-center">
           <AppIcon
             icon={Navigation2}
             color="textSecondary"
@@ -59,7 +68,7 @@ export function MapDisplayControls({
       {display.hasMap && (
         <IconButton
           isFloating
-          icon={display.isDiagramVisible ? MapIcon : Radar}
+          icon={display.isDiagramVisible ? MapIcon : Compass}
           label={display.isDiagramVisible ? 'Show map' : 'Show diagram'}
           onPress={display.toggleDiagram}
         />

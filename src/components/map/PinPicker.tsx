@@ -4,7 +4,6 @@ import {View} from 'react-native';
 
 import type {Coordinates} from '@/models/coordinates';
 import {mergeClassNames} from '@/theme/mergeClassNames';
-import {useThemeColors} from '@/theme/useTheme';
 
 import type {EntranceLayer} from '../EntrancePin';
 import {CenterPin} from './CenterPin';
@@ -22,11 +21,11 @@ import {
 import {overlayStyles} from './overlayStyles';
 import {StepButtons} from './StepButtons';
 import {useLayoutSize} from './useLayoutSize';
+import {useLineColors} from './useLineColors';
 import type {PinPickerController} from './usePinPicker';
 
 const CENTER_PIN_WIDTH = 55;
 const CONTROL_ROW_HEIGHT = 56;
-const CONTROL_ROW_COUNT = 3;
 const DIAGRAM_PADDING = {bottom: 108, horizontal: 88};
 // A narrower row cannot hold the step buttons and the locate button's label.
 const MIN_FULL_CONTROL_ROW_WIDTH = 372;
@@ -61,10 +60,10 @@ export function PinPicker({
 }: PinPickerProps): ReactElement {
   const {coordinates, display} = picker;
   const [size, onLayout] = useLayoutSize();
-  const color = useThemeColors()[`${entrance?.layer ?? 'address'}Marker`];
+  const color = useLineColors()[entrance?.layer ?? 'address'];
   const pin = entrance ? {layer: entrance.layer, coordinates} : null;
   const hasStepButtons = entrance !== undefined && display.isDiagramVisible;
-  // The keyboard can leave too little height for the controls.
+  // The keyboard or large text can leave too little height for three rows of controls.
   const availableRowCount =
     (size.height - topInset - bottomInset) / CONTROL_ROW_HEIGHT;
   const padding = {
@@ -118,8 +117,11 @@ export function PinPicker({
       <View
         style={[overlayStyles.controls, {bottom: bottomInset}]}
         className="absolute inset-x-0 gap-2 px-4 pb-3">
-        {availableRowCount >= CONTROL_ROW_COUNT && (
-          <MapDisplayControls display={display} />
+        {availableRowCount >= 2 && (
+          <MapDisplayControls
+            display={display}
+            isHorizontal={availableRowCount < 3}
+          />
         )}
         {availableRowCount >= 1 && (
           <View

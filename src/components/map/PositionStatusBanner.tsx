@@ -29,7 +29,7 @@ export function PositionStatusBanner({
     .with({status: 'imprecise'}, ({accuracyMeters, coordinates}) => (
       <StatusBanner
         tone="warning"
-        message={`Your location may be off by ${formatDistance(accuracyMeters)}.`}
+        message={`Location may be ${formatDistance(accuracyMeters)} off.`}
         action={{
           label: 'Use anyway',
           onPress: () => picker.movePinTo(coordinates),
@@ -40,14 +40,14 @@ export function PositionStatusBanner({
       <StatusBanner
         tone="warning"
         icon={LocateOff}
-        message={`Location access is off. Allow it in your phone’s settings${alternative}.`}
+        message={`Location access is off. Allow it in phone settings${alternative}.`}
       />
     ))
     .with({status: 'unavailable'}, () => (
       <StatusBanner
         tone="warning"
         icon={LocateOff}
-        message={`Could not find your location. Check that location is on${alternative}.`}
+        message={`Could not find your location. Check that it is turned on${alternative}.`}
       />
     ))
     .exhaustive();

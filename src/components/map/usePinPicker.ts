@@ -6,7 +6,11 @@ import {
   moveCoordinates,
   type CompassDirection,
 } from '@/models/geometry';
-import {BUILDING_ZOOM, unprojectOffset} from '@/models/mapCamera';
+import {
+  BUILDING_ZOOM,
+  MIN_POSITIONING_ZOOM,
+  unprojectOffset,
+} from '@/models/mapCamera';
 import type {Point} from '@/models/mapProjection';
 import type {MapCamera, MapCanvasHandle, MapCanvasProps} from '@/platform/map';
 
@@ -15,8 +19,6 @@ import {useMapDisplay, type MapDisplay} from './useMapDisplay';
 
 /** 10 feet. */
 export const STEP_DISTANCE_METERS = 3.048;
-// Below this zoom, the pin covers more than a city block.
-const MIN_POSITIONING_ZOOM = 15;
 
 type CameraTarget = Pick<MapCamera, 'center'> & Partial<MapCamera>;
 

@@ -16,7 +16,7 @@ export function EntranceEditorScreen({
   return (
     <EntranceEditor
       {...params}
-      entrance={detailsQuery.data?.entrance ?? null}
+      initialEntrance={detailsQuery.data?.entrance ?? null}
     />
   );
 }

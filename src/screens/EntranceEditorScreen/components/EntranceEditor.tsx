@@ -1,9 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import {useEffect, useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {useKeyboardState} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {IconButton} from '@/components/IconButton';
 import {LabeledButton} from '@/components/LabeledButton';
 import {MAP_TOOLBAR_HEIGHT} from '@/components/map/MapToolbar';
 import {PinPicker} from '@/components/map/PinPicker';
@@ -16,6 +18,7 @@ import {SaveErrorBanner} from '@/components/StorageErrorBanner';
 import {DiscardChangesGuard} from '@/modals/DiscardChangesGuard';
 import {FarFromAddressSheet} from '@/modals/FarFromAddressSheet';
 import type {Coordinates} from '@/models/coordinates';
+import {calculateZoomToInclude} from '@/models/mapCamera';
 import type {PinnedEntrance} from '@/models/personalEntrance';
 import {getAddressCoordinates, type PlaceAddress} from '@/models/savedPlace';
 import {RADII} from '@/theme/tokens';
@@ -28,23 +31,27 @@ import {RemoveEntranceSheet} from './RemoveEntranceSheet';
 
 interface EntranceEditorProps {
   address: PlaceAddress;
-  entrance: PinnedEntrance | null;
+  /** Read once, so that the controls do not change while the screen closes after a save. */
+  initialEntrance: PinnedEntrance | null;
   initialCoordinates?: Coordinates;
 }
 
 export function EntranceEditor({
   address,
-  entrance,
+  initialEntrance,
   initialCoordinates,
 }: EntranceEditorProps): ReactElement {
   const navigation = useNavigation();
+  const [entrance] = useState(initialEntrance);
   const topInset = useSafeAreaInsets().top + MAP_TOOLBAR_HEIGHT;
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const [successMessage, setSuccessMessage] = useState<string | null>(null);
   const addressCoordinates = getAddressCoordinates(address);
+  const startCoordinates = initialCoordinates ?? entrance ?? addressCoordinates;
   const picker = usePinPicker({
-    initialCoordinates: initialCoordinates ?? entrance ?? addressCoordinates,
+    initialCoordinates: startCoordinates,
+    initialZoom: calculateZoomToInclude(startCoordinates, addressCoordinates),
   });
   const form = useEntranceForm({
     address,
@@ -67,15 +74,11 @@ export function EntranceEditor({
         entrance={{
           layer: 'personal',
           address: addressCoordinates,
-          previousPin: entrance,
         }}
         topInset={topInset}
         bottomInset={RADII.panel}
         className="-mb-6 flex-1">
-        <EditorToolbar
-          picker={picker}
-          onRemove={entrance ? () => setIsConfirmingRemoval(true) : undefined}
-        />
+        <EditorToolbar picker={picker} />
       </PinPicker>
       <View className="max-h-[65%] rounded-t-panel bg-surface pt-gutter">
         <ScreenScrollView contentContainerClassName="gap-3 pb-0">
@@ -86,11 +89,23 @@ export function EntranceEditor({
         </ScreenScrollView>
         <ScreenFooter>
           {form.hasSaveFailed && <SaveErrorBanner />}
-          <LabeledButton
-            label="Save my entrance"
-            isLoading={form.isSaving}
-            onPress={form.submitEntrance}
-          />
+          <View className="flex-row gap-2.5">
+            {entrance && (
+              <IconButton
+                icon={Trash2}
+                color="danger"
+                label="Remove my entrance"
+                onPress={() => setIsConfirmingRemoval(true)}
+                className="h-14 w-14 self-center rounded-control bg-control"
+              />
+            )}
+            <LabeledButton
+              label="Save my entrance"
+              isLoading={form.isSaving}
+              onPress={form.submitEntrance}
+              className="flex-1"
+            />
+          </View>
         </ScreenFooter>
       </View>
       <FarFromAddressSheet

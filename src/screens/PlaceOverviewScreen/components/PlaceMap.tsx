@@ -1,10 +1,9 @@
 import {compact} from 'es-toolkit';
-import {useEffect, useRef, type ReactElement, type ReactNode} from 'react';
+import {useEffect, useRef, type ReactElement} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {AppText} from '@/components/AppText';
 import {EntranceDiagram} from '@/components/map/EntranceDiagram';
 import {EntranceMap} from '@/components/map/EntranceMap';
 import {MapDisplayControls} from '@/components/map/MapDisplayControls';
@@ -15,20 +14,22 @@ import {
   PIN_MARKER_HEIGHT,
   type LayerPin,
 } from '@/components/map/markers';
+import {useLineColors} from '@/components/map/useLineColors';
 import {useMapDisplay} from '@/components/map/useMapDisplay';
 import type {Coordinates} from '@/models/coordinates';
 import {BUILDING_ZOOM, fitCamera, type Viewport} from '@/models/mapCamera';
 import type {MapCanvasHandle} from '@/platform/map';
 import {RADII} from '@/theme/tokens';
-import {useThemeColors} from '@/theme/useTheme';
+
+import {PlaceToolbar, type PlaceToolbarProps} from './PlaceToolbar';
 
 const WINDOW_HEIGHT_FRACTION = 0.37;
+const ADDRESS_LABEL_PADDING = 52;
+const CONTROL_COLUMN_PADDING = 96;
 
-interface PlaceMapProps {
+interface PlaceMapProps extends Omit<PlaceToolbarProps, 'display'> {
   address: Coordinates;
   pin: LayerPin | null;
-  /** A `MapToolbar`. */
-  children: ReactNode;
 }
 
 /** The map extends under the status bar and under the panel's rounded corners. */
@@ -41,8 +42,8 @@ function useMapViewport(hasPin: boolean): Viewport {
       top + Math.round((height - top) * WINDOW_HEIGHT_FRACTION) + RADII.panel,
     padding: {
       top: top + MAP_TOOLBAR_HEIGHT + (hasPin ? PIN_MARKER_HEIGHT : 0),
-      bottom: RADII.panel + 48,
-      horizontal: 96,
+      bottom: RADII.panel + ADDRESS_LABEL_PADDING,
+      horizontal: CONTROL_COLUMN_PADDING,
     },
   };
 }
@@ -51,9 +52,9 @@ function useMapViewport(hasPin: boolean): Viewport {
 export function PlaceMap({
   address,
   pin,
-  children,
+  ...toolbarProps
 }: PlaceMapProps): ReactElement {
-  const colors = useThemeColors();
+  const lineColors = useLineColors();
   const isAnimated = !useReducedMotion();
   const display = useMapDisplay();
   const canvasRef = useRef<MapCanvasHandle>(null);
@@ -88,7 +89,7 @@ export function PlaceMap({
             ? {
                 start: address,
                 end: pin.coordinates,
-                color: colors[`${pin.layer}Marker`],
+                color: lineColors[pin.layer],
               }
             : undefined
         }
@@ -96,16 +97,7 @@ export function PlaceMap({
           <EntranceDiagram address={address} pin={pin} viewport={viewport} />
         }
       />
-      {children}
-      {display.isFallback && (
-        <AppText
-          variant="footnote"
-          color="textSecondary"
-          maxFontSizeMultiplier={1.3}
-          className="absolute bottom-9 left-gutter">
-          Map unavailable
-        </AppText>
-      )}
+      <PlaceToolbar display={display} {...toolbarProps} />
       <View className="absolute bottom-9 right-4">
         <MapDisplayControls display={display} />
       </View>

@@ -1,10 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
-import {View} from 'react-native';
 
 import type {EntranceLayer} from '@/components/EntrancePin';
 import {ScreenContainer} from '@/components/ScreenContainer';
-import {ScreenScrollView} from '@/components/ScreenScrollView';
 import {showSaveErrorToast, showToast} from '@/components/showToast';
 import {useCommunityPin} from '@/hooks/useCommunityPin';
 import {useServiceMutation} from '@/hooks/useServiceMutation';
@@ -24,7 +22,7 @@ import {PersonalEntranceRow} from './PersonalEntranceRow';
 import {PlaceFooter} from './PlaceFooter';
 import {PlaceHeading} from './PlaceHeading';
 import {PlaceMap} from './PlaceMap';
-import {PlaceToolbar} from './PlaceToolbar';
+import {PlacePanel} from './PlacePanel';
 
 interface PlaceOverviewProps {
   address: PlaceAddress;
@@ -77,61 +75,61 @@ export function PlaceOverview({
 
   return (
     <ScreenContainer isUnderStatusBar>
-      <PlaceMap address={addressCoordinates} pin={visiblePin}>
-        <PlaceToolbar
-          isSaved={isSaved}
-          onToggleSaved={toggleSaved}
-          onOpenMenu={() => setOpenSheetName('menu')}
-        />
-      </PlaceMap>
-      <View className="flex-1 overflow-hidden rounded-t-panel bg-surface">
-        <ScreenScrollView contentContainerClassName="gap-4 pb-2 pt-gutter">
-          <PlaceHeading
-            address={address}
-            name={name}
-            isFavorite={isFavorite}
-            hasEntrance={entrance !== null}
-            onRename={() => setOpenSheetName('rename')}
-            onToggleFavorite={() =>
-              saveMutation.mutate({address, changes: {favorite: !isFavorite}})
-            }
+      <PlaceMap
+        address={addressCoordinates}
+        pin={visiblePin}
+        isSaved={isSaved}
+        onToggleSaved={toggleSaved}
+        onOpenMenu={() => setOpenSheetName('menu')}
+      />
+      <PlacePanel
+        footer={
+          <PlaceFooter
+            needsEntrance={needsEntrance}
+            isSaved={isSaved}
+            handOff={handOff}
+            onToggleSaved={toggleSaved}
+            onSetEntrance={openEntranceEditor}
           />
-          <LayerToggle selectedLayer={layer} onSelect={setLayer} />
-          {layer === 'personal' ? (
-            <>
-              <PersonalEntranceRow
-                address={addressCoordinates}
-                entrance={entrance}
-                hasCommunityPin={communityPin !== null}
-                onMove={openEntranceEditor}
-                onViewCommunityPin={() => setLayer('community')}
-              />
-              <NoteCard
-                note={details?.note ?? null}
-                onEdit={() => navigation.navigate('NoteEditor', {address})}
-              />
-            </>
-          ) : (
-            <CommunityLayerPanel address={address} entrance={entrance} />
-          )}
-          {!visiblePin && (
-            <AddressMarkerRow
-              coordinates={addressCoordinates}
-              handOff={needsEntrance ? handOff : null}
-            />
-          )}
-          {layer === 'personal' && (
-            <OtherDoorList address={address} onOpenDoor={onOpenDoor} />
-          )}
-        </ScreenScrollView>
-        <PlaceFooter
-          needsEntrance={needsEntrance}
-          isSaved={isSaved}
-          handOff={handOff}
-          onToggleSaved={toggleSaved}
-          onSetEntrance={openEntranceEditor}
+        }>
+        <PlaceHeading
+          address={address}
+          name={name}
+          isFavorite={isFavorite}
+          hasEntrance={entrance !== null}
+          onRename={() => setOpenSheetName('rename')}
+          onToggleFavorite={() =>
+            saveMutation.mutate({address, changes: {favorite: !isFavorite}})
+          }
         />
-      </View>
+        <LayerToggle selectedLayer={layer} onSelect={setLayer} />
+        {layer === 'personal' ? (
+          <>
+            <PersonalEntranceRow
+              address={addressCoordinates}
+              entrance={entrance}
+              hasCommunityPin={communityPin !== null}
+              onMove={openEntranceEditor}
+              onViewCommunityPin={() => setLayer('community')}
+            />
+            <NoteCard
+              note={details?.note ?? null}
+              onEdit={() => navigation.navigate('NoteEditor', {address})}
+            />
+          </>
+        ) : (
+          <CommunityLayerPanel address={address} entrance={entrance} />
+        )}
+        {!visiblePin && (
+          <AddressMarkerRow
+            coordinates={addressCoordinates}
+            handOff={needsEntrance ? handOff : null}
+          />
+        )}
+        {layer === 'personal' && (
+          <OtherDoorList address={address} onOpenDoor={onOpenDoor} />
+        )}
+      </PlacePanel>
       <PlaceSheets
         address={address}
         name={name}

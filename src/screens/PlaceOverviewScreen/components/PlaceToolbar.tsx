@@ -3,31 +3,48 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type {ReactElement} from 'react';
+import {View} from 'react-native';
 
+import {AppText} from '@/components/AppText';
 import {IconButton} from '@/components/IconButton';
 import {MapToolbar} from '@/components/map/MapToolbar';
+import {overlayStyles} from '@/components/map/overlayStyles';
+import type {MapDisplay} from '@/components/map/useMapDisplay';
 
-interface PlaceToolbarProps {
+export interface PlaceToolbarProps {
+  display: MapDisplay;
   isSaved: boolean;
   onToggleSaved: () => void;
   onOpenMenu: () => void;
 }
 
 export function PlaceToolbar({
+  display,
   isSaved,
   onToggleSaved,
   onOpenMenu,
 }: PlaceToolbarProps): ReactElement {
   const navigation = useNavigation();
   return (
-    <MapToolbar>
+    <MapToolbar display={display}>
       <IconButton
         isFloating
         icon={ArrowLeft}
         label="Back"
         onPress={navigation.goBack}
-        className="mr-auto"
       />
+      <View
+        style={overlayStyles.decoration}
+        className="min-h-12 flex-1 justify-center pl-1">
+        {display.isFallback && (
+          <AppText
+            variant="footnote"
+            color="textSecondary"
+            maxFontSizeMultiplier={1.3}>
+            Map unavailable
+          </AppText>
+        )}
+      </View>
       <IconButton
         isFloating
         icon={Bookmark}

@@ -1,6 +1,6 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {nanoid} from 'nanoid';
-import {useState, type ReactElement} from 'react';
+import {useEffect, useState, type ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 
 import {FormTextField} from '@/components/FormTextField';
@@ -15,16 +15,23 @@ import {savePlace} from '@/services/placeService';
 
 interface AddDoorFormProps {
   address: PlaceAddress;
+  onDirtyChange: (isDirty: boolean) => void;
   onAdded: (door: PlaceAddress) => void;
 }
 
 export function AddDoorForm({
   address,
+  onDirtyChange,
   onAdded,
 }: AddDoorFormProps): ReactElement {
   // One id for the life of the form, so that a repeated submit writes the same row.
   const [id] = useState(() => nanoid());
-  const {control, handleSubmit, setFocus} = useForm({
+  const {
+    control,
+    handleSubmit,
+    setFocus,
+    formState: {isDirty},
+  } = useForm({
     resolver: zodResolver(newDoorSchema),
     defaultValues: {unitNumber: '', customName: ''},
   });
@@ -36,6 +43,9 @@ export function AddDoorForm({
       {onSuccess: () => onAdded(door)},
     );
   });
+
+  useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
+
   return (
     <>
       <ScreenScrollView contentContainerClassName="gap-3 py-2">

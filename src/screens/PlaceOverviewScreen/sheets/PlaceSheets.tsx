@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 
 import {showToast} from '@/components/showToast';
 import {DeletePlaceSheet} from '@/modals/DeletePlaceSheet';
-import {ModalSheet} from '@/modals/ModalSheet';
+import {FormSheet} from '@/modals/FormSheet';
 import type {PlaceAddress} from '@/models/savedPlace';
 
 import {AddDoorForm} from './AddDoorForm';
@@ -49,26 +49,36 @@ export function PlaceSheets({
           openContribute();
         }}
       />
-      <ModalSheet
+      <FormSheet
         isOpen={openSheetName === 'rename'}
         title="Rename place"
         onClose={closeSheet}>
-        <RenameForm address={address} name={name} onRenamed={closeSheet} />
-      </ModalSheet>
-      <ModalSheet
+        {onDirtyChange => (
+          <RenameForm
+            onDirtyChange={onDirtyChange}
+            address={address}
+            name={name}
+            onRenamed={closeSheet}
+          />
+        )}
+      </FormSheet>
+      <FormSheet
         isOpen={openSheetName === 'addDoor'}
         title="Add another door"
         subtitle={`It gets its own pin and note at ${address.addressLine}.`}
         onClose={closeSheet}>
-        <AddDoorForm
-          address={address}
-          onAdded={door => {
-            closeSheet();
-            onOpenDoor(door);
-            showToast('Door added');
-          }}
-        />
-      </ModalSheet>
+        {onDirtyChange => (
+          <AddDoorForm
+            onDirtyChange={onDirtyChange}
+            address={address}
+            onAdded={door => {
+              closeSheet();
+              onOpenDoor(door);
+              showToast('Door added');
+            }}
+          />
+        )}
+      </FormSheet>
       <DeletePlaceSheet
         isOpen={openSheetName === 'unsave'}
         place={{id: address.id, customName: name}}

@@ -1,5 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import type {ReactElement} from 'react';
+import {useEffect, type ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {z} from 'zod';
 
@@ -21,15 +21,21 @@ const renameFormSchema = z.object({customName: placeNameSchema});
 interface RenameFormProps {
   address: PlaceAddress;
   name: string;
+  onDirtyChange: (isDirty: boolean) => void;
   onRenamed: () => void;
 }
 
 export function RenameForm({
   address,
   name,
+  onDirtyChange,
   onRenamed,
 }: RenameFormProps): ReactElement {
-  const {control, handleSubmit} = useForm({
+  const {
+    control,
+    handleSubmit,
+    formState: {isDirty},
+  } = useForm({
     resolver: zodResolver(renameFormSchema),
     defaultValues: {customName: name},
   });
@@ -37,6 +43,9 @@ export function RenameForm({
   const submitName = handleSubmit(changes =>
     saveMutation.mutate({address, changes}),
   );
+
+  useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
+
   return (
     <>
       <ScreenScrollView contentContainerClassName="gap-3 pb-2 pt-1">
