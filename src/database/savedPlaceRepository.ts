@@ -3,7 +3,12 @@ import {
   createNameSortKey,
   createPlaceSearchText,
 } from '@/models/placeIndexText';
-import {savedPlaceSchema, type SavedPlace} from '@/models/savedPlace';
+import {
+  getAddressCoordinates,
+  savedPlaceSchema,
+  type SavedPlace,
+} from '@/models/savedPlace';
+import {calculateUnitVector} from '@/models/unitVector';
 import type {SqlExecutor} from '@/platform/sql';
 
 import {executeWithValues, selectNumber, upsertRows} from './statements';
@@ -59,6 +64,7 @@ export async function upsertSavedPlaces(
     .parse(places)
     .map(place => ({
       ...place,
+      ...calculateUnitVector(getAddressCoordinates(place)),
       favorite: Number(place.favorite),
       nameSortKey: createNameSortKey(place.customName),
       searchText: createPlaceSearchText(place),
