@@ -6,6 +6,7 @@ import {LabeledButton} from '@/components/LabeledButton';
 import {ScreenFooter} from '@/components/ScreenFooter';
 import {ScreenScrollView} from '@/components/ScreenScrollView';
 import {StatusBanner} from '@/components/StatusBanner';
+import {useDoubleTapGuard} from '@/hooks/useDoubleTapGuard';
 import {formatDateTime} from '@/models/dateFormats';
 import type {RestoreMode} from '@/models/restorePlan';
 import {formatCount} from '@/models/text';
@@ -34,6 +35,9 @@ export function RestoreSheet({
   const flow = useRestoreFlow(initialPreview, `${verb} complete`);
   const [isDismissed, setIsDismissed] = useState(false);
   const [mode, setMode] = useState<RestoreMode>('merge');
+  const isConfirmationOpen =
+    flow.step === 'confirming' || flow.step === 'applying';
+  const isGuarded = useDoubleTapGuard(isConfirmationOpen);
 
   const counts = flow.preview.countsByMode[mode];
   const lossMessage = describeLosses(counts);
@@ -44,6 +48,7 @@ export function RestoreSheet({
           message: `${describeChanges(counts)} Note drafts and Recently deleted are cleared. This cannot be undone.`,
           confirmLabel: 'Replace',
           isDestructive: true,
+          isConfirmDisabled: isGuarded,
         }
       : {
           title: `Merge this ${noun}?`,
@@ -73,7 +78,7 @@ export function RestoreSheet({
         </ScreenFooter>
       </ModalSheet>
       <ConfirmationSheet
-        isOpen={flow.step === 'confirming' || flow.step === 'applying'}
+        isOpen={isConfirmationOpen}
         cancelLabel="Go back"
         isConfirming={flow.step === 'applying'}
         onCancel={flow.closeConfirmation}

@@ -48,7 +48,7 @@ export function SignedOutContent(): ReactElement {
           icon={Users}
           tone="community"
           title="Share entrances"
-          description="Only the ones you choose, and never your notes."
+          description="Only the ones you choose. Never notes."
         />
         <AppText variant="caption" color="textSecondary">
           {BACKUP_DISCLOSURE}
