@@ -13,6 +13,7 @@ export type ProtectionStatus =
   | BackupProblem
   | {kind: 'empty'}
   | {kind: 'localOnly'}
+  | {kind: 'awaitingFirstBackup'}
   | {kind: 'backedUp'; copiedAt: string; hasChanges: boolean}
   | {kind: 'exported'; copiedAt: string; hasChanges: boolean};
 
@@ -66,5 +67,7 @@ export function getProtectionStatus(
       hasChanges: lastExport.dataRevision !== dataRevision,
     };
   }
-  return {kind: 'localOnly'};
+  return settings.backupEnabled || settings.restoredSnapshotIds.length > 0
+    ? {kind: 'awaitingFirstBackup'}
+    : {kind: 'localOnly'};
 }

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {compact, partition} from 'es-toolkit';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import FileDown from 'lucide-react-native/icons/file-down';
 import FileLock from 'lucide-react-native/icons/file-lock';
@@ -15,11 +16,13 @@ import {SectionHeading} from '@/components/SectionHeading';
 import {ReadErrorBanner} from '@/components/StorageErrorBanner';
 import {TabScreenContainer} from '@/components/TabScreenContainer';
 import {TabScreenTitle} from '@/components/TabScreenTitle';
+import {useUnresolvedContributions} from '@/hooks/useContributions';
 import {usePlaceCount} from '@/hooks/usePlaces';
 import {useServiceContext} from '@/hooks/useServiceContext';
 import {useSettings} from '@/hooks/useSettings';
 import {useMissingSnapshotCheck} from '@/hooks/useSnapshots';
 import {MapAppSheet} from '@/modals/MapAppSheet';
+import {isQueued, type Contribution} from '@/models/contribution';
 import {MAP_APP_NAMES} from '@/models/mapApps';
 import type {Settings} from '@/models/settings';
 
@@ -36,11 +39,20 @@ function describeAccount({
   return backupEnabled ? 'Signed in, backup is on' : 'Signed in, backup is off';
 }
 
+function describeContributions(unresolved: Contribution[]): string {
+  const [queued, rejected] = partition(unresolved, isQueued);
+  return compact([
+    queued.length > 0 && `${queued.length} waiting to send`,
+    rejected.length > 0 && `${rejected.length} not accepted`,
+  ]).join(', ');
+}
+
 export function SettingsMenuScreen(): ReactElement {
   const navigation = useNavigation();
   const {appVersion} = useServiceContext().platform.configuration;
   const settings = useSettings();
   const placeCountQuery = usePlaceCount();
+  const contributionsQuery = useUnresolvedContributions();
   const [isMapAppSheetOpen, setIsMapAppSheetOpen] = useState(false);
   useMissingSnapshotCheck();
 
@@ -83,6 +95,7 @@ export function SettingsMenuScreen(): ReactElement {
           <ListRow
             icon={Users}
             title="My contributions"
+            subtitle={describeContributions(contributionsQuery.data ?? [])}
             onPress={() => navigation.navigate('MyContributions')}
           />
           <SectionHeading title="App" />

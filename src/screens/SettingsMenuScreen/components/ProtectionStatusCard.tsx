@@ -40,6 +40,12 @@ function describeProtection(
       title: `${placeCountText}, only on this phone`,
       description: `Without a backup or export, losing the phone or uninstalling loses ${placeCount === 1 ? 'it' : 'them'}.`,
     }))
+    .with({kind: 'awaitingFirstBackup'}, () => ({
+      icon: CloudUpload,
+      tone: 'warning',
+      title: 'No backup from this phone yet',
+      description: `Changes made here are only on this phone until you ${settings.backupEnabled ? 'back up' : 'turn backup on'}.`,
+    }))
     .with({kind: 'backedUp', hasChanges: false}, ({copiedAt}) => ({
       icon: CloudCheck,
       tone: 'success',
