@@ -3,12 +3,18 @@ import dayjs from 'dayjs';
 import type {ProgressListener} from '@/models/backupProgress';
 import {createRecoveryKey, RECOVERY_KEY_LENGTH} from '@/models/recoveryKey';
 import {getCurrentTimestamp} from '@/models/timestamps';
+import type {CryptoAdapter} from '@/platform/crypto';
 import type {FileDeliveryResult, OutgoingFile} from '@/platform/files';
 import {reportError} from '@/services/errorReporting';
 import type {ServiceContext} from '@/services/serviceContext';
 import {saveSettings} from '@/services/settingsService';
 
-import {readExportFile, serializeExportFile} from './exportFile';
+import {
+  readExportFile,
+  serializeExportFile,
+  type ExportFileInput,
+} from './exportFile';
+import {getFailureReason} from './failureReason';
 import {readLocalPayload} from './localPayload';
 import {beginStage} from './progressReporting';
 
@@ -22,7 +28,28 @@ export interface PreparedExport {
   dataRevision: number;
 }
 
-export type DeliveryMethod = 'saveFile' | 'shareFile';
+type DeliveryMethod = 'saveFile' | 'shareFile';
+
+async function verifyExport(
+  cryptoAdapter: CryptoAdapter,
+  {onProgress, ...input}: ExportFileInput,
+): Promise<void> {
+  try {
+    await readExportFile(cryptoAdapter, {
+      ...input,
+      onProgress:
+        onProgress &&
+        (progress => onProgress({...progress, stage: 'validating'})),
+    });
+  } catch (error) {
+    // Any other reason is a defect, which must reach the crash reporter.
+    throw getFailureReason(error) === 'fileTooLarge'
+      ? error
+      : new Error(
+          `Export verification failed: sizeBytes=${input.file.sizeBytes}`,
+        );
+  }
+}
 
 /** Encrypts the local data with a new key, and verifies that Import can read the result. */
 export async function prepareExport(
@@ -46,12 +73,10 @@ export async function prepareExport(
   const name = `doormark-${dayjs(createdAt).format('YYYY-MM-DD-HHmmss')}.json`;
   const sizeBytes = cryptoAdapter.encodeUtf8(text).length;
 
-  await readExportFile(cryptoAdapter, {
+  await verifyExport(cryptoAdapter, {
     file: {name, sizeBytes, readText: async () => text},
     recoveryKey,
-    onProgress:
-      onProgress &&
-      (progress => onProgress({...progress, stage: 'validating'})),
+    onProgress,
   });
   return {
     recoveryKey,

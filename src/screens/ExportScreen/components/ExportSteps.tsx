@@ -29,6 +29,7 @@ export function ExportSteps({
       <DiscardChangesGuard
         hasChanges={step !== 'delivered'}
         title="Discard this export?"
+        cancelLabel="Go back"
         message="The file is not saved yet. Your places stay on this phone, and a new export gets a new key."
       />
     </>

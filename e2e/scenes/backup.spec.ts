@@ -1,0 +1,159 @@
+import {noop} from 'es-toolkit';
+
+import {buildNumberedPlaces} from '../../dev/testing/backup/backupBuilders';
+import {buildSamplePlaces} from '../../dev/testing/samplePlaces';
+import {
+  clickButton,
+  openSettingsRow,
+  SNAPSHOTS_URL,
+  uploadOtherSnapshot,
+} from '../support/backupFlows';
+import {captureScene} from '../support/captureScene';
+import {test} from '../support/fixtures';
+
+test('signed out', async ({page, phone}) => {
+  await phone.openApp({
+    settings: {expiredSession: {email: null, wasBackupEnabled: true}},
+  });
+  await openSettingsRow(page, 'Account & Backup');
+  await captureScene(page, 'backup-stopped');
+
+  await clickButton(page, 'Dismiss');
+  await captureScene(page, 'backup-signed-out');
+});
+
+test('first backup', async ({page, phone, server}) => {
+  await phone.openApp({
+    account: await server.createAccount(),
+    places: buildSamplePlaces(),
+  });
+  await openSettingsRow(page, 'Account & Backup');
+  await captureScene(page, 'backup-never');
+
+  await page.getByRole('switch').click();
+  await captureScene(page, 'backup-enable');
+
+  await clickButton(page, 'Turn on and back up');
+  await page.getByText('No changes since then').waitFor();
+  await captureScene(page, 'backup-confirmed');
+
+  await page.route(SNAPSHOTS_URL, route =>
+    route.request().method() === 'POST' ? undefined : route.fallback(),
+  );
+  await clickButton(page, 'Back up now');
+  await captureScene(page, 'backup-uploading');
+});
+
+test('offline, with a long email address', async ({page, phone, server}) => {
+  await phone.openApp({
+    account: await server.createAccount(),
+    places: buildSamplePlaces(),
+    settings: {
+      backupEnabled: true,
+      email: 'christopher.vandenberg@dispatch.midwestrefrigeration.test',
+    },
+    switches: {isOffline: true},
+  });
+  await openSettingsRow(page, 'Account & Backup');
+  await captureScene(page, 'backup-failed');
+
+  await clickButton(page, /^Sign out/);
+  await captureScene(page, 'backup-sign-out');
+
+  await clickButton(page, 'Cancel');
+  await clickButton(page, 'Delete account and cloud data');
+  await clickButton(page, 'Delete account');
+  await captureScene(page, 'backup-delete-account-failed');
+});
+
+test('snapshot from another installation', async ({page, phone, server}) => {
+  const account = await server.createAccount();
+  await uploadOtherSnapshot(server, account, buildNumberedPlaces(128));
+  await phone.openApp({account, places: buildSamplePlaces()});
+  await openSettingsRow(page, 'Account & Backup');
+  await page.getByRole('switch').click();
+  await page.getByText('This account already has a backup').waitFor();
+  await captureScene(page, 'backup-restore-offer');
+
+  await clickButton(page, 'Turn on and back up');
+  await page.getByText('Back up anyway').waitFor();
+  await captureScene(page, 'backup-hold-prompt');
+
+  await clickButton(page, 'Close');
+  await captureScene(page, 'backup-held');
+});
+
+test('restore without a list', async ({page, phone, server}) => {
+  const account = await server.createAccount();
+  await phone.openApp({account});
+  await openSettingsRow(page, 'Account & Backup');
+  await clickButton(page, /^Restore/);
+  await page.getByText('No backups yet').waitFor();
+  await captureScene(page, 'backup-restore-empty');
+
+  await phone.setSwitches({isOffline: true});
+  await captureScene(page, 'backup-restore-offline');
+
+  await page.route(SNAPSHOTS_URL, route => route.abort(), {times: 1});
+  await phone.setSwitches({isOffline: false});
+  await page.getByText('Could not load your backups').waitFor();
+  await captureScene(page, 'backup-restore-error');
+
+  await server.callApi('POST', '/auth/sign-out', {token: account.token});
+  await clickButton(page, 'Try again');
+  await page.getByText('Sign in to restore').waitFor();
+  await captureScene(page, 'backup-restore-signed-out');
+});
+
+test('restore list', async ({page, phone, server}) => {
+  const account = await server.createAccount();
+  for (const placeCount of [121, 126, 128]) {
+    await uploadOtherSnapshot(server, account, buildNumberedPlaces(placeCount));
+  }
+  await phone.openApp({account});
+  await openSettingsRow(page, 'Account & Backup');
+  const pendingRoute = new Promise<{continue: () => Promise<void>}>(resolve =>
+    page.route(SNAPSHOTS_URL, resolve),
+  );
+  await clickButton(page, /^Restore/);
+  await captureScene(page, 'backup-restore-loading');
+
+  await (await pendingRoute).continue();
+  await page.getByText('128 places').waitFor();
+  await captureScene(page, 'backup-restore-list');
+
+  await page.route(`${SNAPSHOTS_URL}/*`, noop);
+  await clickButton(page, /128 places/);
+  await captureScene(page, 'backup-restore-downloading');
+});
+
+test('restore preview', async ({page, phone, server}) => {
+  const account = await server.createAccount();
+  await uploadOtherSnapshot(server, account, buildNumberedPlaces(1280));
+  await phone.openApp({
+    account,
+    places: [
+      ...buildSamplePlaces(),
+      {id: 'place-0', updatedAt: '2026-02-01T00:00:00.000Z'},
+      {id: 'place-1', deletedAt: new Date().toISOString()},
+    ],
+  });
+  await openSettingsRow(page, 'Account & Backup');
+  await clickButton(page, /^Restore/);
+  await clickButton(page, /1,280 places/);
+  await page.getByRole('checkbox').waitFor();
+  await captureScene(page, 'backup-restore-modes');
+
+  await clickButton(page, 'Continue');
+  await captureScene(page, 'backup-restore-confirm-merge');
+
+  await clickButton(page, 'Go back');
+  await page.getByRole('radio', {name: /^Replace/}).click();
+  await clickButton(page, 'Continue');
+  await captureScene(page, 'backup-restore-confirm-replace');
+
+  await phone.setSwitches({databaseMode: 'writes-fail'});
+  await clickButton(page, 'Replace');
+  await page.getByText('Nothing was changed').waitFor();
+  await captureScene(page, 'backup-restore-failed');
+});

@@ -1,0 +1,68 @@
+import {buildSamplePlaces} from '../../dev/testing/samplePlaces';
+import {
+  clickButton,
+  exportPlaces,
+  openSettingsRow,
+  submitRecoveryKey,
+} from '../support/backupFlows';
+import {captureScene} from '../support/captureScene';
+import {test} from '../support/fixtures';
+
+test('export', async ({page, phone}) => {
+  await phone.openApp({places: buildSamplePlaces()});
+  await openSettingsRow(page, 'Export encrypted file');
+  await page.getByText('Save your recovery key').waitFor();
+  await captureScene(page, 'export-key');
+
+  await clickButton(page, 'I saved it');
+  await captureScene(page, 'export-file');
+
+  await phone.captureSavedFile(() => clickButton(page, 'Save to Files'));
+  await captureScene(page, 'export-saved');
+});
+
+test('leaving an unsaved export', async ({page, phone}) => {
+  await phone.openApp({places: buildSamplePlaces()});
+  await openSettingsRow(page, 'Export encrypted file');
+  await clickButton(page, 'I saved it');
+  await clickButton(page, 'Close');
+
+  await captureScene(page, 'export-discard');
+});
+
+test('export in progress', async ({page, phone}) => {
+  await phone.openApp({places: buildSamplePlaces()});
+  await page.evaluate(() => {
+    crypto.subtle.encrypt = () => new Promise(() => {});
+  });
+  await openSettingsRow(page, 'Export encrypted file');
+
+  await captureScene(page, 'export-preparing');
+});
+
+test('export without places', async ({page, phone}) => {
+  await phone.openApp();
+  await openSettingsRow(page, 'Export encrypted file');
+  await page.getByText('Nothing to export yet').waitFor();
+
+  await captureScene(page, 'export-empty');
+});
+
+test('import', async ({page, phone}) => {
+  await phone.openApp({places: buildSamplePlaces()});
+  const {file, recoveryKey} = await exportPlaces(phone);
+  await phone.openApp();
+  await openSettingsRow(page, 'Import from a file');
+  await captureScene(page, 'export-import-start');
+
+  await phone.pickFile(file, () => clickButton(page, 'Choose file'));
+  await captureScene(page, 'export-import-key');
+
+  await submitRecoveryKey(page, '7KQ2-M9XD-4TWH-B6RN-C3VF-8YGP');
+  await page.getByText('Could not decrypt').waitFor();
+  await captureScene(page, 'export-import-wrong-key');
+
+  await submitRecoveryKey(page, recoveryKey);
+  await page.getByText('Import 5 places').waitFor();
+  await captureScene(page, 'export-import-modes');
+});

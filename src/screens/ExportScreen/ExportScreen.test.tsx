@@ -1,0 +1,72 @@
+import {screen} from '@testing-library/react-native';
+
+import {
+  openSettings,
+  pressButton,
+} from '../../../dev/testing/backup/settingsNavigation';
+import {renderApp} from '../../../dev/testing/renderApp';
+
+const KEY_GROUP_PATTERN = /^[0-9A-Z]{4}$/;
+
+async function renderScreen(places = [{}]) {
+  const app = await renderApp({places});
+  await openSettings('Export encrypted file');
+  return app;
+}
+
+it('copies the displayed key', async () => {
+  const {fakes} = await renderScreen();
+
+  await pressButton('Copy key');
+
+  const groups = screen
+    .getAllByText(KEY_GROUP_PATTERN)
+    .map(element => element.props.children);
+  expect(groups).toHaveLength(6);
+  expect(fakes.clipboard.text).toBe(groups.join('-'));
+});
+
+it('hides the key after "I saved it"', async () => {
+  await renderScreen();
+
+  await pressButton('I saved it');
+
+  expect(
+    screen.queryAllByText(KEY_GROUP_PATTERN, {includeHiddenElements: true}),
+  ).toEqual([]);
+});
+
+it.each([
+  ['completed', /Export saved/, 1],
+  ['canceled', /not saved/, 0],
+  ['failed', /Could not save the file/, 0],
+] as const)(
+  'reports a %s save',
+  async (dialogOutcome, expectedMessage, doneButtonCount) => {
+    const {fakes} = await renderScreen();
+    fakes.files.dialogOutcome = dialogOutcome;
+    await pressButton('I saved it');
+
+    await pressButton('Save to Files');
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+    expect(screen.queryAllByRole('button', {name: 'Done'})).toHaveLength(
+      doneButtonCount,
+    );
+  },
+);
+
+it('asks before closing with an unsaved file', async () => {
+  await renderScreen();
+  await pressButton('I saved it');
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Discard this export?')).toBeOnTheScreen();
+});
+
+it('offers no file without places', async () => {
+  await renderScreen([]);
+
+  expect(await screen.findByText('Nothing to export yet')).toBeOnTheScreen();
+});

@@ -1,0 +1,170 @@
+import {getSettings} from '@/database/settingsRepository';
+
+import {runAutomaticBackup, runBackup} from './backupService';
+import {applyRestore} from './restoreService';
+import {previewSnapshot} from './snapshotService';
+import {
+  buildNumberedPlaces,
+  buildPayload,
+  buildSnapshotSummary,
+} from '../../../dev/testing/backup/backupBuilders';
+import {
+  ACKNOWLEDGED_SNAPSHOT,
+  listUploads,
+  stubSnapshotRoutes,
+} from '../../../dev/testing/backup/backupFixtures';
+import {
+  createTestContext,
+  type TestContextOptions,
+} from '../../../dev/testing/createTestContext';
+
+const PLACES = buildNumberedPlaces(2);
+const OTHER_SNAPSHOT = buildSnapshotSummary();
+const HOLD = {reason: 'otherInstallation', snapshot: OTHER_SNAPSHOT} as const;
+
+async function createBackupContext(options: TestContextOptions = {}) {
+  const testContext = await createTestContext({
+    isSignedIn: true,
+    settings: {backupEnabled: true},
+    places: PLACES,
+    ...options,
+  });
+  stubSnapshotRoutes(testContext.api);
+  return testContext;
+}
+
+it('uploads only the installation id and the payload', async () => {
+  const {context, api} = await createBackupContext();
+
+  await runBackup(context);
+
+  expect(listUploads(api)).toEqual([
+    {installationId: expect.any(String), payload: buildPayload(PLACES)},
+  ]);
+});
+
+it('records the server time of the acknowledgement', async () => {
+  const {context} = await createBackupContext();
+
+  await runBackup(context);
+
+  expect((await getSettings(context.database)).lastConfirmedBackupAt).toBe(
+    ACKNOWLEDGED_SNAPSHOT.createdAt,
+  );
+});
+
+it.each([{settings: {backupEnabled: false}}, {isSignedIn: false}])(
+  'sends nothing with %j',
+  async options => {
+    const {context, api} = await createBackupContext(options);
+
+    await runBackup(context);
+    await runAutomaticBackup(context);
+
+    expect(api.history).toHaveLength(0);
+  },
+);
+
+it('records an offline attempt without a request', async () => {
+  const {context, api} = await createBackupContext({isOnline: false});
+
+  await expect(runBackup(context)).rejects.toThrow();
+
+  expect((await getSettings(context.database)).backupFailureReason).toBe(
+    'offline',
+  );
+  expect(api.history).toHaveLength(0);
+});
+
+it.each([
+  [503, {code: 'service_unavailable'}, 'serverUnavailable'],
+  [413, {code: 'too_many_places'}, 'tooManyPlaces'],
+  [413, {code: 'payload_too_large'}, 'snapshotTooLarge'],
+  [429, {code: 'rate_limited'}, 'rateLimited'],
+  [200, {}, 'unexpected'],
+])(
+  'records status %i with %j as %s, and no time',
+  async (status, body, backupFailureReason) => {
+    const {context, api} = await createBackupContext();
+    api.onPost('/snapshots').reply(status, body);
+
+    await expect(runBackup(context)).rejects.toThrow();
+
+    expect(await getSettings(context.database)).toMatchObject({
+      backupFailureReason,
+      lastConfirmedBackupAt: null,
+    });
+  },
+);
+
+it.each([
+  {placeCount: 20_001, nameLength: 1, reason: 'tooManyPlaces'},
+  {placeCount: 32, nameLength: 1024 * 1024, reason: 'snapshotTooLarge'},
+])(
+  'refuses with $reason before uploading',
+  async ({placeCount, nameLength, reason}) => {
+    const {context, api} = await createBackupContext({places: []});
+    await context.database.execute(
+      `WITH RECURSIVE sequence (number) AS (SELECT 1 UNION ALL SELECT number + 1 FROM sequence LIMIT ?)
+    INSERT INTO savedPlaces (id, customName, addressLine, city, stateCode, addressLat, addressLon,
+      favorite, createdAt, updatedAt, nameSortKey, searchText)
+    SELECT number, printf('%.*c', ?, 'x'), '', '', 'OH', 0, 0, 0, '', '', '', '' FROM sequence`,
+      [placeCount, nameLength],
+    );
+
+    await expect(runBackup(context)).rejects.toMatchObject({reason});
+
+    expect(listUploads(api)).toHaveLength(0);
+  },
+);
+
+describe('when the newest snapshot is from another installation', () => {
+  async function createHeldContext() {
+    const testContext = await createBackupContext();
+    stubSnapshotRoutes(testContext.api, [OTHER_SNAPSHOT]);
+    return testContext;
+  }
+
+  it('holds an automatic backup', async () => {
+    const {context, api} = await createHeldContext();
+
+    await runAutomaticBackup(context);
+
+    expect((await getSettings(context.database)).backupHold).toEqual(HOLD);
+    expect(listUploads(api)).toEqual([]);
+  });
+
+  it.each([
+    ['the same', HOLD, 'acknowledged'],
+    [
+      'an earlier',
+      {...HOLD, snapshot: buildSnapshotSummary({id: 'earlier'})},
+      'held',
+    ],
+  ])(
+    'applies consent given for %s snapshot only to that snapshot',
+    async (_, acceptedHold, status) => {
+      const {context} = await createHeldContext();
+
+      expect(await runBackup(context, {acceptedHold})).toMatchObject({status});
+    },
+  );
+
+  it('releases the hold once that snapshot is restored', async () => {
+    const {context, api} = await createHeldContext();
+    api
+      .onGet('/snapshots/other-snapshot')
+      .reply(200, {...OTHER_SNAPSHOT, payload: buildPayload([{}])});
+    await runAutomaticBackup(context);
+
+    const preview = await previewSnapshot(context, {
+      snapshotId: OTHER_SNAPSHOT.id,
+    });
+    await applyRestore(context, {preview, mode: 'merge'});
+
+    expect((await getSettings(context.database)).backupHold).toBeNull();
+    expect(await runAutomaticBackup(context)).toMatchObject({
+      status: 'acknowledged',
+    });
+  });
+});
