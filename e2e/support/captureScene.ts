@@ -30,6 +30,8 @@ async function emulateDisplay(
   const session = await getCdpSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', {insets});
   await page.setViewportSize(viewport);
+  // react-native-web's useColorScheme misses a theme change that coincides with this render.
+  await waitUntilDomIdle(page);
 }
 
 /** Layout events and JavaScript animations have finished once the markup stops changing. */
@@ -123,4 +125,5 @@ export async function captureScene(
     await scanAccessibility(page, sceneName);
   }
   await page.emulateMedia({colorScheme: 'light'});
+  await waitUntilDomIdle(page);
 }
