@@ -36,7 +36,11 @@ test('saved place and its sheets', async ({page, phone}) => {
   await pressButton(page, 'Rename');
   await captureScene(page, 'place-rename');
 
+  await page.getByRole('textbox', {name: 'Name'}).fill('Riverside');
   await pressButton(page, 'Close');
+  await captureScene(page, 'place-rename-discard');
+
+  await pressButton(page, 'Discard');
   await pressButton(page, 'Unsave place');
   await captureScene(page, 'place-unsave');
 });
@@ -73,8 +77,10 @@ test('user-added place with another door and no map', async ({page, phone}) => {
     switches: {mapMode: 'no-key'},
   });
   await openPlace(page);
-
   await captureScene(page, 'place-user-added');
+
+  await page.getByRole('button', {name: 'Pharmacy'}).scrollIntoViewIfNeeded();
+  await captureScene(page, 'place-other-doors');
 });
 
 test('long content', async ({page, phone}) => {

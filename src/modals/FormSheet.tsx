@@ -1,14 +1,26 @@
 import {useState, type ReactElement, type ReactNode} from 'react';
+import {Keyboard, StyleSheet, View} from 'react-native';
 
-import {ConfirmationSheet} from './ConfirmationSheet';
+import {LabeledButton} from '@/components/LabeledButton';
+import {ScreenFooter} from '@/components/ScreenFooter';
+
 import {ModalSheet} from './ModalSheet';
 import type {SheetFrameProps} from './SheetFrame';
+
+const DISCARD_HEADER = {
+  title: 'Discard changes?',
+  subtitle: 'What you typed is not saved.',
+  hasCloseButton: false,
+};
 
 interface FormSheetProps extends Omit<SheetFrameProps, 'children'> {
   children: (onDirtyChange: (isDirty: boolean) => void) => ReactNode;
 }
 
-/** A `ModalSheet` that asks before dismissing a form with typed text. */
+/**
+ * A `ModalSheet` that asks before dismissing a form with typed text. It asks in
+ * the same sheet, because two open sheets hide each other from VoiceOver.
+ */
 export function FormSheet({
   children,
   onClose,
@@ -16,26 +28,41 @@ export function FormSheet({
 }: FormSheetProps): ReactElement {
   const [isDirty, setIsDirty] = useState(false);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  function toggleConfirmation(): void {
+    Keyboard.dismiss();
+    setIsConfirmingDiscard(!isConfirmingDiscard);
+  }
+
+  function discardChanges(): void {
+    setIsConfirmingDiscard(false);
+    onClose();
+  }
+
   return (
-    <>
-      <ModalSheet
-        {...sheetProps}
-        onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}>
+    <ModalSheet
+      {...sheetProps}
+      {...(isConfirmingDiscard && DISCARD_HEADER)}
+      onClose={isDirty ? toggleConfirmation : onClose}>
+      <View className="shrink" style={isConfirmingDiscard && styles.hidden}>
         {children(setIsDirty)}
-      </ModalSheet>
-      <ConfirmationSheet
-        isOpen={isConfirmingDiscard}
-        title="Discard changes?"
-        message="What you typed is not saved."
-        cancelLabel="Keep editing"
-        confirmLabel="Discard"
-        isDestructive
-        onCancel={() => setIsConfirmingDiscard(false)}
-        onConfirm={() => {
-          setIsConfirmingDiscard(false);
-          onClose();
-        }}
-      />
-    </>
+      </View>
+      {isConfirmingDiscard && (
+        <ScreenFooter>
+          <LabeledButton
+            label="Discard"
+            variant="danger"
+            onPress={discardChanges}
+          />
+          <LabeledButton
+            label="Keep editing"
+            variant="secondary"
+            onPress={toggleConfirmation}
+          />
+        </ScreenFooter>
+      )}
+    </ModalSheet>
   );
 }
+
+const styles = StyleSheet.create({hidden: {display: 'none'}});
