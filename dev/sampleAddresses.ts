@@ -2,6 +2,9 @@ import addresses from './fake-geocoder/addresses.json';
 import type {SampleAddress} from './fake-geocoder/matchAddresses';
 import {pins} from './server/seed.json';
 
+/** The state of the sample places and the seeded pins. */
+export const SAMPLE_STATE_CODE = 'OH';
+
 const LISTED_ADDRESS_COUNT = 5;
 
 /** The addresses that the terminal and the panel suggest. */

@@ -1,3 +1,4 @@
+import type {StateCode} from '@/models/usStates';
 import type {SessionCredentials} from '@/platform/secureStorage';
 
 import {
@@ -30,7 +31,7 @@ export const storedCredentials = new StoredValue<SessionCredentials | null>(
 );
 
 /** A copy of the app's setting, for the panel's list of sample addresses. */
-export const storedSelectedState = new StoredValue<string | null>(
+export const storedSelectedState = new StoredValue<StateCode | null>(
   'preview.selectedState',
   null,
 );

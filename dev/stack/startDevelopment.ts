@@ -1,7 +1,11 @@
 import {aborted, parseArgs} from 'node:util';
 
 import {startFakeApi} from '../fake-api/server';
-import {formatSearchQuery, listSampleAddresses} from '../sampleAddresses';
+import {
+  formatSearchQuery,
+  listSampleAddresses,
+  SAMPLE_STATE_CODE,
+} from '../sampleAddresses';
 import {formatLoopbackUrl, LOOPBACK_HOST} from '../serveHttp';
 import {startDjangoBackend, type Backend} from './backend';
 import {requireFreePort, StackError} from './prerequisites';
@@ -95,8 +99,8 @@ async function startServices(group: ServiceGroup): Promise<void> {
     flags.lan
       ? 'Metro and the API are open to your local network.\n'
       : 'For a phone on your Wi-Fi network, add: -- --lan\n',
-    'Sample addresses (choose Ohio):',
-    ...listSampleAddresses('OH').map(
+    `Sample addresses in ${SAMPLE_STATE_CODE}:`,
+    ...listSampleAddresses(SAMPLE_STATE_CODE).map(
       address => `  ${formatSearchQuery(address)}`,
     ),
     `\n${backend.seedSummary}\n`,

@@ -14,13 +14,13 @@ export type MapPalette = typeof LIGHT_PALETTE;
 export const MAP_PALETTES = {
   light: LIGHT_PALETTE,
   dark: {
-    street: '#343C4B',
-    curb: '#171B23',
-    land: '#1D222C',
+    street: '#282F3C',
+    curb: '#13171E',
+    land: '#181C25',
     park: '#1A3329',
     water: '#17304F',
-    building: '#272D39',
-    buildingOutline: '#323A48',
+    building: '#1F2530',
+    buildingOutline: '#2C3442',
     label: '#C3CAD6',
   },
   satellite: {

@@ -1,13 +1,22 @@
 import {useSyncExternalStore, type ReactElement} from 'react';
 
+import {SAMPLE_STATE_CODE} from '../../sampleAddresses';
 import {buildSamplePlaces} from '../../testing/samplePlaces';
 import {
   DEFAULT_SWITCHES,
+  storedSelectedState,
   storedStartupRequest,
   storedSwitches,
   updateSwitches,
 } from '../previewState';
 import {OptionGroup} from './OptionGroup';
+
+function loadSamplePlaces(): void {
+  const settings = {
+    selectedState: storedSelectedState.get() ?? SAMPLE_STATE_CODE,
+  };
+  storedStartupRequest.set({seed: {settings, places: buildSamplePlaces()}});
+}
 
 export function DeviceSection(): ReactElement {
   const switches = useSyncExternalStore(
@@ -59,11 +68,7 @@ export function DeviceSection(): ReactElement {
         onChange={databaseMode => updateSwitches({databaseMode})}
       />
       <div className="button-row">
-        <button
-          type="button"
-          onClick={() =>
-            storedStartupRequest.set({seed: {places: buildSamplePlaces()}})
-          }>
+        <button type="button" onClick={loadSamplePlaces}>
           Load sample places
         </button>
         <button type="button" onClick={() => storedStartupRequest.set({})}>

@@ -4,17 +4,16 @@ import {
   formatSearchQuery,
   hasSeededPin,
   listSampleAddresses,
+  SAMPLE_STATE_CODE,
 } from '../../sampleAddresses';
 import {storedSelectedState} from '../previewState';
-
-const DEFAULT_STATE_CODE = 'OH';
 
 export function SampleAddressSection(): ReactElement {
   const stateCode =
     useSyncExternalStore(
       storedSelectedState.subscribe,
       storedSelectedState.get,
-    ) ?? DEFAULT_STATE_CODE;
+    ) ?? SAMPLE_STATE_CODE;
   return (
     <section>
       <h2>Sample addresses in {stateCode}</h2>

@@ -40,6 +40,10 @@
   @apply text-textSecondary;
 }
 
+.panel code {
+  @apply whitespace-nowrap;
+}
+
 .panel section {
   @apply mt-3 flex flex-col gap-1.5 border-t border-border pt-3;
 }
