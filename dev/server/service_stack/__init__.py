@@ -1,0 +1,1 @@
+"""A disposable production deployment on loopback, for integration tests and benchmarks."""
