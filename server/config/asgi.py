@@ -8,7 +8,7 @@ from channels.security.websocket import WebsocketDenier
 from django.core.wsgi import get_wsgi_application
 from django.urls import path, re_path
 
-# Threads start on demand. The limit leaves room for searches that wait on a slow provider.
+# Threads start on demand. A slow provider occupies at most MAX_WAITING_SEARCHES of them.
 MAX_REQUEST_THREADS = 1000
 
 # Every view is synchronous. Django's ASGI handler would start a thread for each request and

@@ -1,10 +1,12 @@
 import time
 from concurrent.futures import ThreadPoolExecutor
+from contextvars import Context
 from datetime import timedelta
-from threading import Event
-from unittest.mock import Mock
+from threading import Event, Semaphore
+from unittest.mock import Mock, patch
 
 import pytest
+from django.core.cache import caches
 
 from addresses import provider_cache
 from addresses.census import ProviderUnavailableError
@@ -58,3 +60,29 @@ def test_identical_pending_requests_are_coalesced(saturated_executor):
             get_matches(address, timeout_seconds=0)
 
     assert saturated_executor.submit.call_count == 2
+
+
+def test_search_over_the_waiting_limit_fails_unsent(provider, monkeypatch):
+    monkeypatch.setattr(provider_cache, "_waiting_semaphore", Semaphore(0))
+
+    with pytest.raises(ProviderUnavailableError, match="already waiting"):
+        get_matches()
+
+    assert provider.requests == []
+
+
+def test_search_that_times_out_releases_the_semaphore(saturated_executor, monkeypatch):
+    semaphore = Semaphore(1)
+    monkeypatch.setattr(provider_cache, "_waiting_semaphore", semaphore)
+
+    with pytest.raises(ProviderUnavailableError):
+        get_matches(timeout_seconds=0)
+
+    assert semaphore.acquire(blocking=False)
+
+
+def test_request_context_creates_no_cache_backend():
+    with patch.object(caches, "create_connection") as create_connection:
+        Context().run(get_matches)
+
+    create_connection.assert_not_called()
