@@ -11,9 +11,12 @@ django_stubs_ext.monkeypatch()
 
 env = environ.Env()
 
+# Any token holder can test guesses of the key offline.
+_MIN_SECRET_KEY_LENGTH = 32
+
 SECRET_KEY = env.str("SECRET_KEY")
-if not SECRET_KEY:
-    raise ImproperlyConfigured("SECRET_KEY must not be empty")
+if len(SECRET_KEY) < _MIN_SECRET_KEY_LENGTH:
+    raise ImproperlyConfigured(f"SECRET_KEY must have at least {_MIN_SECRET_KEY_LENGTH} characters")
 
 ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
 NUM_PROXIES = env.int("NUM_PROXIES", default=0)
@@ -37,8 +40,7 @@ INSTALLED_APPS = [
     "backups",
 ]
 
-# Under ASGI, each of Django's middleware classes costs up to two thread switches per request.
-MIDDLEWARE = ["django.middleware.security.SecurityMiddleware"]
+MIDDLEWARE = ["django.middleware.security.SecurityMiddleware", "common.middleware.forbid_caching"]
 
 # The API serves no HTML and reads no cookie, so it needs no session, message, CSRF or frame
 # middleware. The admin settings install them and run these checks.

@@ -28,7 +28,10 @@ def test_missing_variable_is_refused(monkeypatch, name):
         load_setting_groups()
 
 
-@pytest.mark.parametrize(("name", "value"), [("SECRET_KEY", ""), ("DATABASE_URL", "sqlite:///a")])
+@pytest.mark.parametrize(
+    ("name", "value"),
+    [("SECRET_KEY", ""), ("SECRET_KEY", "changeme"), ("DATABASE_URL", "sqlite:///a")],
+)
 def test_unusable_value_is_refused(monkeypatch, name, value):
     monkeypatch.setenv(name, value)
 
