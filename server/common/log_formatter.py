@@ -9,6 +9,15 @@ QUERY_STRING_PATTERN = re.compile(r"\?\S+")
 class RedactingFormatter(logging.Formatter):
     """Omits query strings and exception messages, because libraries put users' text in both."""
 
+    def format(self, record: logging.LogRecord) -> str:
+        # Daphne also passes an exception as an argument of its message.
+        if isinstance(record.args, tuple):
+            record.args = tuple(
+                type(argument).__name__ if isinstance(argument, BaseException) else argument
+                for argument in record.args
+            )
+        return super().format(record)
+
     def formatMessage(self, record: logging.LogRecord) -> str:
         return QUERY_STRING_PATTERN.sub("?[redacted]", super().formatMessage(record))
 

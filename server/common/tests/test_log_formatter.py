@@ -29,3 +29,9 @@ def test_traceback_keeps_types_and_frames_but_no_messages():
 
     assert PRIVATE_TEXT not in text
     assert all(name in text for name in ("RuntimeError", "ValueError", "raise_chained_error"))
+
+
+def test_exception_argument_is_replaced_by_its_type():
+    line = format_record(msg="Request %d failed: %s", args=(1, ValueError(PRIVATE_TEXT)))
+
+    assert line == "Request 1 failed: ValueError"
