@@ -1,5 +1,6 @@
 import logging
 from datetime import timedelta
+from smtplib import SMTPRecipientsRefused
 
 from celery import shared_task
 from django.core.mail import send_mail
@@ -34,7 +35,15 @@ def send_sign_in_email(email: str, code: str) -> None:
         send_mail(f"{code} is your Doormark sign-in code", body, None, [email])
     except OSError as error:
         logger.warning("Could not send a sign-in email: %s", type(error).__name__)
-        raise EmailDeliveryError from None
+        if not _is_permanent_refusal(error):
+            raise EmailDeliveryError from None
+
+
+def _is_permanent_refusal(error: OSError) -> bool:
+    """Repeated sends to a mailbox that does not exist lower the sender's reputation."""
+    return isinstance(error, SMTPRecipientsRefused) and all(
+        reply_code >= 500 for reply_code, _ in error.recipients.values()
+    )
 
 
 @shared_task

@@ -129,6 +129,14 @@ def test_delivery_is_retried_until_smtp_accepts_it():
     assert send_mail.call_count == 3
 
 
+def test_delivery_to_an_unknown_mailbox_is_not_retried():
+    refusal = smtplib.SMTPRecipientsRefused({EMAIL: (550, b"No such user")})
+    with mock.patch("accounts.tasks.send_mail", side_effect=refusal) as send_mail:
+        post_code_request()
+
+    assert send_mail.call_count == 1
+
+
 def test_smtp_failure_does_not_log_the_recipient(caplog):
     caplog.set_level("INFO")
     refusal = smtplib.SMTPRecipientsRefused({EMAIL: (450, b"Mailbox busy")})
