@@ -684,7 +684,6 @@ components:
       - expired_code
       - too_many_attempts
       - account_deactivated
-      - unknown_place
       - too_far_from_address
       - own_pin
       - already_confirmed

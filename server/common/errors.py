@@ -24,7 +24,6 @@ class ErrorCode(TextChoices):
     TOO_MANY_ATTEMPTS = "too_many_attempts"
     ACCOUNT_DEACTIVATED = "account_deactivated"
 
-    UNKNOWN_PLACE = "unknown_place"
     TOO_FAR_FROM_ADDRESS = "too_far_from_address"
     OWN_PIN = "own_pin"
     ALREADY_CONFIRMED = "already_confirmed"

@@ -12,7 +12,7 @@ from accounts.models import User
 from addresses.models import Address
 from common.errors import ApiError, ErrorCode
 from common.event_limits import EventLimit
-from community.distance import Coordinates, calculate_distance_meters
+from community.distance import calculate_distance_meters
 from community.models import CommunityPin, ContributionKind, PinStatus
 from community.pins import change_pins, get_active_pin, set_pin_status
 
@@ -40,25 +40,32 @@ def submit_contribution(
         if original := contributions.filter(idempotency_key=idempotency_key).first():
             return get_active_pin(original.pin.address_id)
 
-    _validate_position(request)
+    # A placeKey can be guessed. In this order, no rejection reveals that its address was searched.
     _enforce_daily_limit(user)
-    with change_pins(request.place_key):
-        pin, kind = _apply_request(user, request)
+    with change_pins(request.place_key) as address:
+        active_pin = get_active_pin(request.place_key)
+        _validate_target(request, active_pin)
+        _validate_position(request, address)
+        pin, kind = _apply_request(user, request, active_pin)
         user.contributions.create(pin=pin, kind=kind, idempotency_key=idempotency_key)
     return pin
 
 
-def _validate_position(request: ContributionRequest) -> None:
-    address = Address.objects.filter(provider_ref=request.place_key).first()
-    if address is None:
-        message = "We don't recognize this address. Search for it again, then share the entrance."
-        raise ApiError(400, ErrorCode.UNKNOWN_PLACE, message)
-    distance_meters = calculate_distance_meters(
-        Coordinates(address.lat, address.lon), Coordinates(request.lat, request.lon)
-    )
-    if distance_meters > MAX_ADDRESS_DISTANCE_METERS:
+def _validate_target(request: ContributionRequest, active_pin: CommunityPin | None) -> None:
+    if request.target_pin_id == (active_pin.id if active_pin else None):
+        return
+    if request.target_pin_id is None:
+        message = "Someone has already shared an entrance for this address."
+        raise ApiError(409, ErrorCode.PIN_ALREADY_EXISTS, message)
+    message = "The community pin has changed since you last saw it."
+    raise ApiError(409, ErrorCode.STALE_TARGET_PIN, message)
+
+
+def _validate_position(request: ContributionRequest, address: Address | None) -> None:
+    if address is None or calculate_distance_meters(address, request) > MAX_ADDRESS_DISTANCE_METERS:
         message = (
-            f"This pin is more than {MAX_ADDRESS_DISTANCE_METERS // 1000} km from the address."
+            f"We couldn't find this address within {MAX_ADDRESS_DISTANCE_METERS // 1000} km of "
+            "the pin. Move the pin closer, or search for the address again."
         )
         raise ApiError(400, ErrorCode.TOO_FAR_FROM_ADDRESS, message)
 
@@ -80,19 +87,10 @@ def _enforce_daily_limit(user: User) -> None:
 
 
 def _apply_request(
-    user: User, request: ContributionRequest
+    user: User, request: ContributionRequest, active_pin: CommunityPin | None
 ) -> tuple[CommunityPin, ContributionKind]:
-    active_pin = get_active_pin(request.place_key)
-
-    if request.target_pin_id is None:
-        if active_pin is not None:
-            message = "Someone has already shared an entrance for this address."
-            raise ApiError(409, ErrorCode.PIN_ALREADY_EXISTS, message)
+    if active_pin is None:
         return _create_pin(user, request), ContributionKind.NEW
-
-    if active_pin is None or active_pin.id != request.target_pin_id:
-        message = "The community pin has changed since you last saw it."
-        raise ApiError(409, ErrorCode.STALE_TARGET_PIN, message)
 
     if _matches_pin(request, active_pin):
         _confirm_pin(user, active_pin)

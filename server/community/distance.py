@@ -1,12 +1,15 @@
 from math import asin, cos, radians, sin, sqrt
-from typing import NamedTuple
+from typing import Protocol
 
 EARTH_RADIUS_METERS = 6_371_009
 
 
-class Coordinates(NamedTuple):
-    lat: float
-    lon: float
+class Coordinates(Protocol):
+    @property
+    def lat(self) -> float: ...
+
+    @property
+    def lon(self) -> float: ...
 
 
 def calculate_distance_meters(start: Coordinates, end: Coordinates) -> float:

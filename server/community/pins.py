@@ -17,15 +17,14 @@ def get_active_pin(place_key: str) -> CommunityPin | None:
 
 
 @contextmanager
-def change_pins(place_key: str) -> Iterator[None]:
+def change_pins(place_key: str) -> Iterator[Address | None]:
     """Every write to the pins of an address runs in this transaction, which locks the address.
 
     On success it updates `Address.has_community_pin` and announces the change after the commit.
     """
     with transaction.atomic(savepoint=False):
         addresses = Address.objects.filter(provider_ref=place_key)
-        addresses.select_for_update(no_key=True).get()
-        yield
+        yield addresses.select_for_update(no_key=True).first()
         addresses.update(has_community_pin=Exists(_filter_active_pins(place_key)))
         transaction.on_commit(lambda: announce_pin_change(place_key))
 

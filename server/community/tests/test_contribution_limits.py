@@ -46,6 +46,14 @@ def test_rejected_contribution_does_not_count(authenticated_client, address, pin
     assert post_new_pin(authenticated_client, address).status_code == 200
 
 
+def test_daily_limit_does_not_reveal_whether_an_address_was_searched(authenticated_client, address):
+    post_new_pins(authenticated_client, 20)
+
+    response = post_new_pin(authenticated_client, address, placeKey="unknown")
+
+    assert get_error(response) == (429, "daily_limit_reached")
+
+
 def test_daily_limit_is_separate_for_each_account(authenticated_client, address):
     post_new_pins(create_authenticated_client(), 20)
 
