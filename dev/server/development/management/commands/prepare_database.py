@@ -1,6 +1,6 @@
 from typing import Any
 
-from django.core.management import BaseCommand, CommandParser, call_command
+from django.core.management import BaseCommand, call_command
 
 from development.databases import create_database_if_absent
 from development.seeding import SEED, seed_accounts, seed_addresses, seed_pins
@@ -12,14 +12,9 @@ class Command(BaseCommand):
     )
     requires_system_checks = []
 
-    def add_arguments(self, parser: CommandParser) -> None:
-        parser.add_argument("--no-seed", action="store_true", help="Add no logins or pins.")
-
     def handle(self, *args: Any, **options: Any) -> None:
         create_database_if_absent()
         call_command("migrate", verbosity=0)
-        if options["no_seed"]:
-            return
 
         seed_accounts()
         self.stdout.write(f"Test logins: {', '.join(SEED['testLogins'])}")
