@@ -11,6 +11,7 @@ import {AccountTasks} from '@/shell/AccountTasks';
 import {AppErrorBoundary} from '@/shell/AppErrorBoundary';
 import {AppStateProvider} from '@/shell/AppStateProvider';
 import {BackupTasks} from '@/shell/BackupTasks';
+import {PlaceTasks} from '@/shell/PlaceTasks';
 import {StartupGate} from '@/shell/StartupGate';
 import {useThemeName} from '@/theme/useTheme';
 
@@ -32,6 +33,7 @@ export function App({
               <AppStateProvider crashReporter={platformAdapters.crashReporter}>
                 <StartupGate platformAdapters={platformAdapters}>
                   <AppNavigation />
+                  <PlaceTasks />
                   <AccountTasks />
                   <BackupTasks />
                 </StartupGate>

@@ -1,11 +1,17 @@
 import {compact} from 'es-toolkit';
 
+import {
+  clearDeletedAt,
+  eraseDeletedRows,
+  listDeletedPlaceIds,
+} from '@/database/deletedPlaceRepository';
 import {findPersonalEntrance} from '@/database/personalEntranceRepository';
 import {findPrivateNote} from '@/database/privateNoteRepository';
 import {
   findSavedPlace,
   upsertSavedPlaces,
 } from '@/database/savedPlaceRepository';
+import {getPurgeCutoff} from '@/models/placeRetention';
 import {getNextUpdatedAt} from '@/models/timestamps';
 
 import {runPlaceEdit} from './placeEdit';
@@ -36,4 +42,38 @@ export async function deletePlace(
       {...place, deletedAt: getNextUpdatedAt(lastUpdatedAt)},
     ]);
   });
+}
+
+export async function restoreDeletedPlace(
+  context: ServiceContext,
+  placeId: string,
+): Promise<void> {
+  await runPlaceEdit(context, transaction =>
+    clearDeletedAt(transaction, placeId),
+  );
+}
+
+export async function eraseDeletedPlaces(
+  context: ServiceContext,
+  placeIds: readonly string[] | 'all',
+): Promise<void> {
+  await runPlaceEdit(context, async transaction =>
+    eraseDeletedRows(
+      transaction,
+      placeIds === 'all' ? await listDeletedPlaceIds(transaction) : placeIds,
+    ),
+  );
+}
+
+export async function purgeExpiredPlaces(
+  context: ServiceContext,
+): Promise<void> {
+  const placeIds = await listDeletedPlaceIds(
+    context.database,
+    getPurgeCutoff(),
+  );
+  // An edit increments dataRevision, which makes a backup due.
+  if (placeIds.length > 0) {
+    await eraseDeletedPlaces(context, placeIds);
+  }
 }

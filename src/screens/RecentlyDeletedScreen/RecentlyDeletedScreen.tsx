@@ -1,12 +1,109 @@
-import type {ReactElement} from 'react';
+import {FlashList} from '@shopify/flash-list';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import {useState, type ReactElement} from 'react';
+import {View} from 'react-native';
+import {useThrottledCallback} from 'use-debounce';
 
+import {AppText} from '@/components/AppText';
+import {EmptyState} from '@/components/EmptyState';
+import {IconTile} from '@/components/IconTile';
 import {ScreenContainer} from '@/components/ScreenContainer';
 import {ScreenHeader} from '@/components/ScreenHeader';
+import {ScreenScrollView} from '@/components/ScreenScrollView';
+import {showSaveErrorToast, showToast} from '@/components/showToast';
+import {ReadErrorBanner} from '@/components/StorageErrorBanner';
+import {TextAction} from '@/components/TextAction';
+import {useDeletedPlaces} from '@/hooks/usePlaceLists';
+import {useServiceMutation} from '@/hooks/useServiceMutation';
+import {DELETED_PLACE_RETENTION_DAYS} from '@/models/savedPlace';
+import {restoreDeletedPlace} from '@/services/deletedPlaceService';
+
+import {DeletedPlaceCard} from './components/DeletedPlaceCard';
+import {
+  ErasePlacesSheet,
+  type EraseTarget,
+} from './components/ErasePlacesSheet';
+
+const RETENTION_MESSAGE = `A place you delete stays here for ${DELETED_PLACE_RETENTION_DAYS} days with its entrance pin and note. Then it is erased.`;
+const DOUBLE_TAP_INTERVAL_MS = 400;
 
 export function RecentlyDeletedScreen(): ReactElement {
+  const {places, hasReadFailed, loadNextPage, retryRead} = useDeletedPlaces();
+  const [eraseTarget, setEraseTarget] = useState<EraseTarget>('all');
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const restoreMutation = useServiceMutation(restoreDeletedPlace, {
+    onError: showSaveErrorToast,
+    onSuccess: () => showToast('Restored to Saved'),
+  });
+  // The next card moves under the finger, so a double tap would restore it too.
+  const restorePlace = useThrottledCallback(
+    (placeId: string) => restoreMutation.mutate(placeId),
+    DOUBLE_TAP_INTERVAL_MS,
+    {trailing: false},
+  );
+  const hasPlaces = Boolean(places?.length);
+
+  function requestErasure(target: EraseTarget): void {
+    setEraseTarget(target);
+    setIsSheetOpen(true);
+  }
+
   return (
     <ScreenContainer>
-      <ScreenHeader title="RecentlyDeleted" />
+      <ScreenHeader
+        title="Recently deleted"
+        accessory={
+          hasPlaces && (
+            <TextAction
+              label="Erase all"
+              color="danger"
+              onPress={() => requestErasure('all')}
+            />
+          )
+        }
+      />
+      {hasReadFailed && (
+        <View className="px-gutter pb-3">
+          <ReadErrorBanner onRetry={retryRead} />
+        </View>
+      )}
+      {places?.length === 0 && (
+        <ScreenScrollView contentContainerClassName="grow justify-center">
+          <EmptyState
+            illustration={<IconTile icon={Trash2} tone="neutral" isLarge />}
+            title="Nothing deleted recently"
+            message={RETENTION_MESSAGE}
+          />
+        </ScreenScrollView>
+      )}
+      {hasPlaces && (
+        <FlashList
+          data={places}
+          keyExtractor={({id}) => id}
+          maintainVisibleContentPosition={{disabled: true}}
+          onEndReached={loadNextPage}
+          ListHeaderComponent={
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              className="px-gutter pb-3">
+              {RETENTION_MESSAGE}
+            </AppText>
+          }
+          renderItem={({item: place}) => (
+            <DeletedPlaceCard
+              place={place}
+              onRestore={() => restorePlace(place.id)}
+              onErase={() => requestErasure(place)}
+            />
+          )}
+        />
+      )}
+      <ErasePlacesSheet
+        isOpen={isSheetOpen}
+        target={eraseTarget}
+        onClose={() => setIsSheetOpen(false)}
+      />
     </ScreenContainer>
   );
 }

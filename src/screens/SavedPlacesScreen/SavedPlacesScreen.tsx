@@ -1,12 +1,127 @@
-import type {ReactElement} from 'react';
+import Star from 'lucide-react-native/icons/star';
+import {useState, type ReactElement} from 'react';
+import {View} from 'react-native';
 
-import {ScreenContainer} from '@/components/ScreenContainer';
-import {ScreenHeader} from '@/components/ScreenHeader';
+import {AppText} from '@/components/AppText';
+import {PillChip} from '@/components/PillChip';
+import {SearchField} from '@/components/SearchField';
+import {ReadErrorBanner} from '@/components/StorageErrorBanner';
+import {TabScreenContainer} from '@/components/TabScreenContainer';
+import {TabScreenTitle} from '@/components/TabScreenTitle';
+import {useMatchingPlaces, type PlaceList} from '@/hooks/usePlaceLists';
+import {usePlaceCount} from '@/hooks/usePlaces';
+import {useSettings} from '@/hooks/useSettings';
+import {MAX_FILTER_LENGTH} from '@/models/placeListCriteria';
+import {formatCount, formatNumber} from '@/models/text';
+
+import {NoMatchingPlaces} from './components/NoMatchingPlaces';
+import {NoSavedPlaces} from './components/NoSavedPlaces';
+import {PositionFailureBanner} from './components/PositionFailureBanner';
+import {SavedPlaceList} from './components/SavedPlaceList';
+import {SortChip} from './components/SortChip';
+import {useNearestOrigin} from './useNearestOrigin';
+
+/** "3" or "50+". An exact count would scan every place on each keystroke. */
+function formatMatchCount({places = [], hasNextPage}: PlaceList): string {
+  return `${formatNumber(places.length)}${hasNextPage ? '+' : ''}`;
+}
 
 export function SavedPlacesScreen(): ReactElement {
+  const sortOrder = useSettings().placeSortOrder;
+  const [filterText, setFilterText] = useState('');
+  const [isFavoritesOnly, setIsFavoritesOnly] = useState(false);
+  const origin = useNearestOrigin(sortOrder === 'nearest');
+  const criteria = {
+    filterText,
+    isFavoritesOnly,
+    sortOrder,
+    origin: origin.coordinates,
+  };
+  const list = useMatchingPlaces(criteria);
+  const countQuery = usePlaceCount();
+  const placeCount = countQuery.data ?? 0;
+  const isFiltered = isFavoritesOnly || filterText !== '';
+
+  function clearFilters(): void {
+    setFilterText('');
+    setIsFavoritesOnly(false);
+  }
+
+  // The empty state has no filter controls, and a leftover filter would hide the next place.
+  if (countQuery.data === 0 && isFiltered) {
+    clearFilters();
+  }
+
   return (
-    <ScreenContainer>
-      <ScreenHeader title="SavedPlaces" />
-    </ScreenContainer>
+    <TabScreenContainer>
+      <TabScreenTitle
+        title="Saved"
+        accessory={
+          placeCount > 0 && (
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              className="shrink text-right">
+              {isFiltered && `${formatMatchCount(list)} of `}
+              {formatCount(placeCount, 'place')}
+            </AppText>
+          )
+        }
+      />
+      {placeCount > 0 && (
+        <View className="gap-2 px-gutter">
+          <SearchField
+            label="Filter saved places"
+            placeholder="Name, address or note"
+            maxLength={MAX_FILTER_LENGTH}
+            value={filterText}
+            onChangeText={setFilterText}
+          />
+          <View className="flex-row flex-wrap gap-x-2">
+            <SortChip isLocating={origin.isLocating} />
+            <PillChip
+              label="Favorites"
+              icon={Star}
+              isSelected={isFavoritesOnly}
+              onPress={() => setIsFavoritesOnly(!isFavoritesOnly)}
+            />
+          </View>
+        </View>
+      )}
+      {(list.hasReadFailed || countQuery.isError) && (
+        <View className="px-gutter py-2">
+          <ReadErrorBanner
+            onRetry={() => {
+              list.retryRead();
+              countQuery.refetch();
+            }}
+          />
+        </View>
+      )}
+      {countQuery.data === 0 && <NoSavedPlaces />}
+      {placeCount > 0 && list.places && (
+        <SavedPlaceList
+          places={list.places}
+          criteria={criteria}
+          header={
+            origin.failure && (
+              <PositionFailureBanner
+                failure={origin.failure}
+                onRetry={origin.retryPosition}
+              />
+            )
+          }
+          emptyState={
+            isFiltered ? (
+              <NoMatchingPlaces
+                criteria={criteria}
+                onClearFilters={clearFilters}
+              />
+            ) : null
+          }
+          onEndReached={list.loadNextPage}
+        />
+      )}
+    </TabScreenContainer>
   );
 }
