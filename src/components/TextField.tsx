@@ -26,11 +26,12 @@ export function TextField({
   className,
   onFocus,
   onBlur,
+  onLayout,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <View className={mergeClassNames('gap-1.5', className)}>
+    <View onLayout={onLayout} className={mergeClassNames('gap-1.5', className)}>
       {!isLabelHidden && (
         <AppText aria-hidden variant="label" color="textSecondary">
           {label}

@@ -1,3 +1,6 @@
+import {z} from 'zod';
+
+import {addressPartSchema} from './savedPlace';
 import {getStateName, STATE_CODES} from './usStates';
 
 const STATE_NAMES = STATE_CODES.map(getStateName).join('|');
@@ -19,12 +22,18 @@ const STREET_THEN_CITY = new RegExp(
   'i',
 );
 
-export interface TypedAddress {
-  addressLine: string;
-  unitNumber: string;
-  city: string;
-  postcode: string;
-}
+/** The "Add it myself" form. Its error messages are shown to the user. */
+export const typedAddressSchema = z.object({
+  addressLine: addressPartSchema.min(1, 'Enter the street address.'),
+  unitNumber: addressPartSchema,
+  city: addressPartSchema,
+  postcode: z
+    .string()
+    .trim()
+    .regex(/^(\d{5}(-?\d{4})?)?$/, 'Enter 5 digits, or leave it empty.'),
+});
+
+export type TypedAddress = z.infer<typeof typedAddressSchema>;
 
 function trimSeparators(text: string): string {
   return text.replace(/^[\s,]+|[\s,]+$/g, '');

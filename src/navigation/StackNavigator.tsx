@@ -4,6 +4,7 @@ import {useReducedMotion} from 'react-native-reanimated';
 
 import {useSettings} from '@/hooks/useSettings';
 import {AccountBackupScreen} from '@/screens/AccountBackupScreen/AccountBackupScreen';
+import {AddPlacePositionScreen} from '@/screens/AddPlacePositionScreen/AddPlacePositionScreen';
 import {AddPlaceScreen} from '@/screens/AddPlaceScreen/AddPlaceScreen';
 import {ContributeScreen} from '@/screens/ContributeScreen/ContributeScreen';
 import {EntranceEditorScreen} from '@/screens/EntranceEditorScreen/EntranceEditorScreen';
@@ -37,6 +38,10 @@ export function StackNavigator(): ReactElement {
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="PlaceOverview" component={PlaceOverviewScreen} />
+          <Stack.Screen
+            name="AddPlacePosition"
+            component={AddPlacePositionScreen}
+          />
           <Stack.Screen name="SignIn" component={SignInScreen} />
           <Stack.Screen
             name="MyContributions"

@@ -3,6 +3,7 @@ import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
 import type {Coordinates} from '@/models/coordinates';
 import type {PlaceAddress} from '@/models/savedPlace';
+import type {TypedAddress} from '@/models/typedAddress';
 import type {StateCode} from '@/models/usStates';
 
 export type TabRoutes = {
@@ -16,6 +17,7 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   StatePicker: undefined;
   AddPlace: {stateCode: StateCode; query: string};
+  AddPlacePosition: {stateCode: StateCode; typedAddress: TypedAddress};
   PlaceOverview: {address: PlaceAddress};
   EntranceEditor: {address: PlaceAddress; initialCoordinates?: Coordinates};
   NoteEditor: {address: PlaceAddress};

@@ -1,0 +1,101 @@
+import {act, fireEvent, screen} from '@testing-library/react-native';
+
+import {listSavedPlaces} from '@/database/savedPlaceRepository';
+
+import {renderApp} from '../../../dev/testing/renderApp';
+
+const BUILDING = {lat: 39.68, lon: -83.93};
+
+async function pressButton(label) {
+  fireEvent.press(await screen.findByText(label));
+}
+
+async function openForm(mapMode = 'working') {
+  const app = await renderApp({
+    settings: {selectedState: 'OH'},
+    isOnline: false,
+  });
+  app.fakes.map.mode = mapMode;
+  app.fakes.location.coordinates = BUILDING;
+  fireEvent.changeText(
+    screen.getByLabelText('Search an address'),
+    '9 Depot Rd, Xenia, TX',
+  );
+  await pressButton('Add it myself');
+  return app;
+}
+
+async function saveAtCurrentLocation() {
+  await pressButton('Next: set its position');
+  await pressButton('Use my location');
+  await screen.findByText(/^At your location/);
+  await pressButton('Save place');
+}
+
+it.each(['working', 'no-key'])(
+  'saves the typed address in the chosen state with map mode %s',
+  async mapMode => {
+    const {context} = await openForm(mapMode);
+
+    await saveAtCurrentLocation();
+
+    await screen.findByText('Mine');
+    expect(await listSavedPlaces(context.database)).toEqual([
+      expect.objectContaining({
+        addressLine: '9 Depot Rd',
+        city: 'Xenia',
+        stateCode: 'OH',
+        providerRef: null,
+        addressLat: BUILDING.lat,
+        addressLon: BUILDING.lon,
+      }),
+    ]);
+  },
+);
+
+it('refuses a position chosen with the whole state in view', async () => {
+  const {context, fakes} = await openForm();
+  await pressButton('Next: set its position');
+  await screen.findByText('Save place');
+  await act(async () => fakes.map.getTopCanvas().dragTo(BUILDING));
+
+  await pressButton('Save place');
+
+  await screen.findByText(/^It needs a position/);
+  expect(await listSavedPlaces(context.database)).toEqual([]);
+});
+
+it('keeps the typed text without a map or a location', async () => {
+  await openForm('no-key');
+  fireEvent.changeText(screen.getByLabelText('Unit (optional)'), 'Dock 2');
+  await pressButton('Next: set its position');
+  await pressButton('Save place');
+  await screen.findByText(/^It needs a position/);
+
+  fireEvent.press(screen.getByLabelText('Back'));
+
+  expect(await screen.findByLabelText('Unit (optional)')).toHaveDisplayValue(
+    'Dock 2',
+  );
+});
+
+it.each([
+  ['Street address', ' ', 'Enter the street address.'],
+  ['ZIP (optional)', '453', 'Enter 5 digits, or leave it empty.'],
+])('shows the error of the %s field', async (label, text, expectedMessage) => {
+  await openForm();
+  fireEvent.changeText(screen.getByLabelText(label), text);
+
+  await pressButton('Next: set its position');
+
+  expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
+
+it('reports a failed write', async () => {
+  const {fakes} = await openForm();
+  fakes.sql.failingStatementPattern = /INSERT INTO savedPlaces/;
+
+  await saveAtCurrentLocation();
+
+  expect(await screen.findByText(/^Could not save/)).toBeOnTheScreen();
+});

@@ -1,0 +1,45 @@
+import {screen} from '@testing-library/react-native';
+
+import {
+  buildResponse,
+  buildResult,
+  renderSearch,
+  typeQuery,
+} from './renderSearch';
+
+it.each([
+  ['approximate building location', {}],
+  ['Searching Ohio only. “TX” was ignored.', {ignoredText: 'TX'}],
+  ['Too many matches to show. Add a city or ZIP.', {isTruncated: true}],
+  ['Similar addresses', {results: [buildResult({isExactMatch: false})]}],
+  ['Community pin', {results: [buildResult({hasCommunityPin: true})]}],
+  ['Keep typing the street name', {results: [], isQueryIncomplete: true}],
+  ['No match in Ohio', {results: []}],
+  ['Add it myself', {results: []}],
+])('shows %j for its response', async (expectedText, overrides) => {
+  await renderSearch({response: buildResponse(overrides)});
+
+  await typeQuery('100 Main St');
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+it.each([
+  [503, 'Search needs a connection'],
+  [429, 'Too many searches right now'],
+])('explains status %i', async (status, expectedText) => {
+  const {api} = await renderSearch();
+  api.onGet('/search').reply(status, {});
+
+  await typeQuery('100 Main St');
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+it('matches a saved place from the first character while offline', async () => {
+  await renderSearch({isOnline: false, places: [{customName: 'Quarry'}]});
+
+  await typeQuery('q', 0);
+
+  expect(await screen.findByText('Your saved places')).toBeOnTheScreen();
+});
