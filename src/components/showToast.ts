@@ -1,7 +1,8 @@
-import {AccessibilityInfo, Appearance} from 'react-native';
+import {AccessibilityInfo} from 'react-native';
 import Toast from 'react-native-root-toast';
 
 import {FONT_FAMILIES, RADII, THEME_COLORS, TYPE_SCALE} from '@/theme/tokens';
+import {getThemeName} from '@/theme/useTheme';
 
 // Negative positions are measured from the bottom. This one clears the tab bar
 // and a screen's primary action.
@@ -12,8 +13,7 @@ let visibleToast: unknown = null;
 
 /** Shows and announces a short confirmation, replacing the previous one. */
 export function showToast(message: string): void {
-  const colors =
-    THEME_COLORS[Appearance.getColorScheme() === 'dark' ? 'dark' : 'light'];
+  const colors = THEME_COLORS[getThemeName()];
   if (visibleToast) {
     Toast.hide(visibleToast);
   }

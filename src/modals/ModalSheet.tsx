@@ -1,6 +1,6 @@
 import {Portal} from '@gorhom/portal';
 import {useSetAtom} from 'jotai';
-import {useContext, useEffect, type ReactElement} from 'react';
+import {useContext, useEffect, useId, type ReactElement} from 'react';
 import {BackHandler, Keyboard, Platform} from 'react-native';
 import {useDebounce} from 'use-debounce';
 
@@ -16,6 +16,8 @@ import {OpenSheetCountContext} from './SheetHost';
  */
 export function ModalSheet(frameProps: SheetFrameProps): ReactElement | null {
   const {isOpen, onClose} = frameProps;
+  // The portal host renders an unkeyed list, so one sheet's removal would remount the next.
+  const sheetKey = useId();
   const setOpenSheetCount = useSetAtom(useContext(OpenSheetCountContext));
   const [wasRecentlyOpen] = useDebounce(isOpen, MOTION_DURATION_MS);
 
@@ -47,7 +49,7 @@ export function ModalSheet(frameProps: SheetFrameProps): ReactElement | null {
   }
   return (
     <Portal>
-      <SheetFrame {...frameProps} />
+      <SheetFrame key={sheetKey} {...frameProps} />
     </Portal>
   );
 }

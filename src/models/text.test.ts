@@ -13,3 +13,7 @@ it('refuses text past the limit', () => {
 it('keeps the text after a NUL character', () => {
   expect(createTextSchema(10).parse('a\0b')).toBe('ab');
 });
+
+it('replaces a lone surrogate and keeps its neighbors', () => {
+  expect(createTextSchema(10).parse('a\udc00b')).toBe('a\ufffdb');
+});

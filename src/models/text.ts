@@ -2,8 +2,8 @@ import {z} from 'zod';
 
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 const APOSTROPHES = /['\u2018\u2019]/g;
-// With the `u` flag, this range matches only unpaired surrogates.
-const LONE_SURROGATES = /[\ud800-\udfff]/gu;
+// No `u` flag: Babel's rewrite of it would also match the preceding character.
+const SURROGATES = /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;
 
 /** Counts code points, as the server does, so an emoji is not two characters. */
 export function countCharacters(text: string): number {
@@ -30,7 +30,12 @@ export function formatCount(count: number, singularNoun: string): string {
 
 /** The SQLite library truncates text at NUL, and UTF-8 cannot hold a lone surrogate. */
 export function sanitizeText(text: string): string {
-  return text.replaceAll('\0', '').replace(LONE_SURROGATES, '\ufffd').trim();
+  return text
+    .replaceAll('\0', '')
+    .replace(SURROGATES, codeUnits =>
+      codeUnits.length === 2 ? codeUnits : '\ufffd',
+    )
+    .trim();
 }
 
 /** A schema for text that a user typed. Its error message is shown to the user. */

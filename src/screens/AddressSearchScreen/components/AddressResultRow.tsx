@@ -35,7 +35,8 @@ export function AddressResultRow({
         <AppText variant="caption" color="textSecondary">
           {formatLocality(result)}
         </AppText>
-        <View className="flex-row flex-wrap gap-1 pt-1">
+        {/* The negative margin lets a tag fit on one line at 320 dp. */}
+        <View className="-mr-4 flex-row flex-wrap gap-1 pt-1">
           <ApproximateLocationTag />
           {result.hasCommunityPin && (
             <InlineTag
