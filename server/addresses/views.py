@@ -40,7 +40,7 @@ class SearchViewSet(ViewSet):
         try:
             response = search_addresses(parameters["q"], parameters["state"])
         except ProviderUnavailableError as error:
-            logger.warning("Census Geocoder is unavailable: %s", error)
+            logger.warning("Census Geocoder is unavailable: %s", str(error))
             message = "Address search is temporarily unavailable. Try again in a moment."
             raise ApiError(503, ErrorCode.PROVIDER_UNAVAILABLE, message) from error
         return Response(SearchResponseSerializer(response).data)
