@@ -32,10 +32,12 @@ export const CREATE_TABLES_STATEMENTS = [
   ) STRICT`,
   // The list indexes cover the filter columns, which halves the time of a full scan.
   `CREATE INDEX savedPlacesByName ON savedPlaces (
-    nameSortKey, id, favorite, searchText, entranceFilterText, noteFilterText
+    nameSortKey, id, deletedAt, favorite,
+    searchText, entranceFilterText, noteFilterText
   ) WHERE deletedAt IS NULL`,
   `CREATE INDEX savedPlacesByVisit ON savedPlaces (
-    lastVisitedAt DESC, id, favorite, searchText, entranceFilterText, noteFilterText,
+    lastVisitedAt DESC, id, deletedAt, favorite,
+    searchText, entranceFilterText, noteFilterText,
     vectorX, vectorY, vectorZ
   ) WHERE deletedAt IS NULL`,
   `CREATE INDEX savedPlacesByStateAndVisit
