@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import FilePen from 'lucide-react-native/icons/file-pen';
 import Lock from 'lucide-react-native/icons/lock';
 import {useEffect, useState, type ReactElement} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
 import {AppIcon} from '@/components/AppIcon';
 import {AppText} from '@/components/AppText';
@@ -12,10 +12,10 @@ import {LabeledButton} from '@/components/LabeledButton';
 import {ScreenContainer} from '@/components/ScreenContainer';
 import {ScreenFooter} from '@/components/ScreenFooter';
 import {ScreenHeader} from '@/components/ScreenHeader';
+import {ScreenScrollView} from '@/components/ScreenScrollView';
 import {StatusBanner} from '@/components/StatusBanner';
 import {DiscardChangesGuard} from '@/modals/DiscardChangesGuard';
 import {getDefaultPlaceName} from '@/models/addressFormats';
-import {formatDateTime} from '@/models/dateFormats';
 import type {NoteDraft} from '@/models/noteDraft';
 import type {PlaceDetails} from '@/models/placeViews';
 import {MAX_NOTE_LENGTH} from '@/models/privateNote';
@@ -23,6 +23,9 @@ import type {PlaceAddress} from '@/models/savedPlace';
 
 import {useNoteForm} from '../useNoteForm';
 import {NoteNotice} from './NoteNotice';
+
+// Below this, the keyboard and a warning would leave no room for the text.
+const MIN_FULL_LAYOUT_HEIGHT_DP = 660;
 
 interface NoteEditorProps {
   address: PlaceAddress;
@@ -36,6 +39,8 @@ export function NoteEditor({
   draft,
 }: NoteEditorProps): ReactElement {
   const navigation = useNavigation();
+  const {height, fontScale} = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_FULL_LAYOUT_HEIGHT_DP;
   // Both records change while the editor is open, through its own writes.
   const [savedText] = useState(details?.note?.text ?? '');
   const [recoveredDraft] = useState(draft);
@@ -51,13 +56,22 @@ export function NoteEditor({
     }
   }, [form.isSaved, navigation]);
 
+  const counter = (
+    <CharacterCounter text={form.text} maxCharacterCount={MAX_NOTE_LENGTH} />
+  );
   return (
     <ScreenContainer>
-      <ScreenHeader title="Private note" isModal />
-      <View className="flex-1 gap-2.5 px-gutter">
-        <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-          {details?.place.customName ?? getDefaultPlaceName(address)}
-        </AppText>
+      <ScreenHeader
+        title="Private note"
+        isModal
+        accessory={isCompact && counter}
+      />
+      <View className="min-h-16 flex-1 gap-2.5 px-gutter">
+        {!isCompact && (
+          <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+            {details?.place.customName ?? getDefaultPlaceName(address)}
+          </AppText>
+        )}
         <AppTextInput
           aria-label="Private note"
           placeholder="Where to park, which bell to ring, who to ask for"
@@ -65,28 +79,32 @@ export function NoteEditor({
           onChangeText={form.changeText}
           autoFocus
           multiline
-          className="flex-1 align-top text-[18px] leading-7"
+          textAlignVertical="top"
+          className="flex-1 text-[18px] leading-7"
         />
       </View>
-      <ScreenFooter>
+      <ScreenScrollView
+        className="grow-0"
+        contentContainerClassName="gap-2 pb-0.5 pt-1">
         {form.text === recoveredDraft?.text && (
           <StatusBanner
             tone="personal"
             icon={FilePen}
-            message={`Draft recovered from ${formatDateTime(recoveredDraft.updatedAt)}`}
+            message="Draft recovered. Not saved yet."
           />
         )}
         <NoteNotice form={form} />
-        <View className="flex-row items-center gap-1.5">
-          <AppIcon icon={Lock} color="textSecondary" size={14} />
-          <AppText variant="caption" color="textSecondary" className="flex-1">
-            Never shared with the community
-          </AppText>
-          <CharacterCounter
-            text={form.text}
-            maxCharacterCount={MAX_NOTE_LENGTH}
-          />
-        </View>
+      </ScreenScrollView>
+      <ScreenFooter>
+        {!isCompact && (
+          <View className="flex-row items-center gap-1.5">
+            <AppIcon icon={Lock} color="textSecondary" size={14} />
+            <AppText variant="caption" color="textSecondary" className="flex-1">
+              Never shared with the community
+            </AppText>
+            {counter}
+          </View>
+        )}
         <LabeledButton
           label="Save note"
           isLoading={form.isSaving}
