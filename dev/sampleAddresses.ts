@@ -7,6 +7,26 @@ export const SAMPLE_STATE_CODE = 'OH';
 
 const LISTED_ADDRESS_COUNT = 5;
 
+/** The server's canonical form of each word that it changes in a sample street. */
+const CANONICAL_WORDS: Record<string, string> = {
+  AVE: 'AVENUE',
+  BLVD: 'BOULEVARD',
+  CIR: 'CIRCLE',
+  DR: 'DRIVE',
+  E: 'EAST',
+  N: 'NORTH',
+  NE: 'NORTHEAST',
+  NW: 'NORTHWEST',
+  RD: 'ROAD',
+  S: 'SOUTH',
+  SE: 'SOUTHEAST',
+  SQ: 'SQUARE',
+  ST: 'STREET',
+  SW: 'SOUTHWEST',
+  TRL: 'TRAIL',
+  W: 'WEST',
+};
+
 /** The addresses that the terminal and the panel suggest. */
 export function listSampleAddresses(stateCode: string): SampleAddress[] {
   return addresses
@@ -44,10 +64,7 @@ export function formatProviderRef({
   houseNumber,
   street,
 }: SampleAddress): string {
-  return [
-    stateCode,
-    postcode,
-    houseNumber,
-    street.toUpperCase().replaceAll(' ', ''),
-  ].join(':');
+  const words = street.toUpperCase().split(/\W+/);
+  const streetKey = words.map(word => CANONICAL_WORDS[word] ?? word).join('');
+  return [stateCode, postcode, houseNumber, streetKey].join(':');
 }
