@@ -1,7 +1,8 @@
-import {getRequestListener} from '@hono/node-server';
 import {once} from 'node:events';
 import {createServer, type RequestListener, type Server} from 'node:http';
 import type {AddressInfo, Socket} from 'node:net';
+
+import {getRequestListener} from '@hono/node-server';
 
 export const LOOPBACK_HOST = '127.0.0.1';
 

@@ -1,5 +1,6 @@
-import {createProxyServer} from 'http-proxy-3';
 import type {IncomingMessage} from 'node:http';
+
+import {createProxyServer} from 'http-proxy-3';
 import sirv from 'sirv';
 
 import {

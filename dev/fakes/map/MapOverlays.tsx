@@ -3,9 +3,8 @@ import {StyleSheet, View} from 'react-native';
 import Svg, {Line} from 'react-native-svg';
 
 import type {Coordinates} from '@/models/coordinates';
+import {projectToOffset} from '@/models/mapCamera';
 import type {MapCamera, MapCanvasProps} from '@/platform/map';
-
-import {projectToOffset} from './cameraOffsets';
 
 interface MapOverlaysProps extends Pick<
   MapCanvasProps,

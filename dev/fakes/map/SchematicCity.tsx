@@ -3,16 +3,17 @@ import {useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import Svg, {G, Text} from 'react-native-svg';
 
+import {projectToOffset} from '@/models/mapCamera';
 import type {MapCamera} from '@/platform/map';
 import {FONT_FAMILIES} from '@/theme/tokens';
 
-import {calculateDpPerMeter, projectToOffset} from './cameraOffsets';
 import {ADDRESS_POSITION, BLOCK_SIZE, TILE_SIZE} from './cityTile';
 import {CityTileLayers} from './CityTileLayers';
 import type {MapPalette} from './mapPalettes';
 import sampleAddresses from '../../fake-geocoder/addresses.json';
 import type {SampleAddress} from '../../fake-geocoder/matchAddresses';
 
+const METERS_PER_DEGREE_OF_LATITUDE = 111_320;
 const GRID_ROTATION_DEGREES = -8;
 const MIN_TRUE_SCALE_ZOOM = 15;
 const MIN_STREET_NAME_ZOOM = 17;
@@ -30,6 +31,14 @@ function findNearestSampleAddress({center}: MapCamera): SampleAddress {
   return minBy(sampleAddresses, ({lat, lon}) =>
     Math.hypot(lat - center.lat, lon - center.lon),
   )!;
+}
+
+function calculateDpPerMeter(camera: MapCamera): number {
+  const {lat, lon} = camera.center;
+  return projectToOffset(
+    {lat: lat - 1 / METERS_PER_DEGREE_OF_LATITUDE, lon},
+    camera,
+  ).y;
 }
 
 /** The start positions, on one axis, of the tiles within `radius` of `center`. */

@@ -5,9 +5,8 @@ import type {
   GestureResponderHandlers,
 } from 'react-native';
 
+import {unprojectOffset} from '@/models/mapCamera';
 import type {MapCamera} from '@/platform/map';
-
-import {unprojectOffset} from './cameraOffsets';
 
 const MIN_ZOOM = 4;
 const MAX_ZOOM = 21;
