@@ -3,11 +3,11 @@ import {calculateDistanceMeters} from '@/models/geometry';
 import {projectToOffset} from '@/models/mapCamera';
 import {getAddressCoordinates} from '@/models/savedPlace';
 
-import {buildPlaceAddress} from '../dev/testing/builders';
 import {expect, test} from './support/fixtures';
 import type {Phone} from './support/phone';
 import {dragPin, openPlace, pressButton} from './support/placeActions';
 import type {PreviewSwitches} from '../dev/preview/previewControls';
+import {buildPlaceAddress} from '../dev/testing/builders';
 
 const address = buildPlaceAddress();
 

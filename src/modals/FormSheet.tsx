@@ -48,16 +48,18 @@ export function FormSheet({
         {children(setIsDirty)}
       </View>
       {isConfirmingDiscard && (
-        <ScreenFooter>
-          <LabeledButton
-            label="Discard"
-            variant="danger"
-            onPress={discardChanges}
-          />
+        <ScreenFooter className="flex-row flex-wrap">
           <LabeledButton
             label="Keep editing"
             variant="secondary"
             onPress={toggleConfirmation}
+            className="min-w-[47%] grow"
+          />
+          <LabeledButton
+            label="Discard"
+            variant="danger"
+            onPress={discardChanges}
+            className="min-w-[47%] grow"
           />
         </ScreenFooter>
       )}

@@ -2,7 +2,6 @@ import Compass from 'lucide-react-native/icons/compass';
 import Layers from 'lucide-react-native/icons/layers';
 import MapIcon from 'lucide-react-native/icons/map';
 import Navigation2 from 'lucide-react-native/icons/navigation-2';
-
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 

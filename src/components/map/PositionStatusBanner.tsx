@@ -23,13 +23,13 @@ export function PositionStatusBanner({
       <StatusBanner
         tone="success"
         icon={LocateFixed}
-        message={`At your location, accurate to about ${formatDistance(accuracyMeters)}.`}
+        message={`Located to within ${formatDistance(accuracyMeters)}.`}
       />
     ))
     .with({status: 'imprecise'}, ({accuracyMeters, coordinates}) => (
       <StatusBanner
         tone="warning"
-        message={`Location may be ${formatDistance(accuracyMeters)} off.`}
+        message={`Your location may be ${formatDistance(accuracyMeters)} off.`}
         action={{
           label: 'Use anyway',
           onPress: () => picker.movePinTo(coordinates),

@@ -81,14 +81,14 @@ it('moves to the current position and shows its accuracy', async () => {
 
   await pressButton('I’m at the door');
 
-  expect(await screen.findByText(/accurate to about 16 ft/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Located to within 16 ft/)).toBeOnTheScreen();
   expect(screen.getByText('66 ft west of the address')).toBeOnTheScreen();
 });
 
 it.each([
   ['denied', /Location access is off/],
   ['unavailable', /Could not find your location/],
-  ['imprecise', /Location may be 490 ft off/],
+  ['imprecise', /Your location may be 490 ft off/],
 ] as const)(
   'explains a location that is %s, and leaves the pin',
   async (mode, message) => {

@@ -17,11 +17,11 @@ export function PlacePanel({footer, children}: PlacePanelProps): ReactElement {
   const isScrollable =
     Math.round(contentHeight) > Math.round(visibleSize.height);
   return (
-    <View className="flex-1 overflow-hidden rounded-t-panel bg-surface">
+    <View className="flex-1 overflow-hidden rounded-t-panel bg-surface pt-2.5">
       <ScreenScrollView
         onLayout={onLayout}
         onContentSizeChange={(_, height) => setContentHeight(height)}
-        contentContainerClassName="gap-4 pb-2.5 pt-gutter">
+        contentContainerClassName="gap-4 py-2.5">
         {children}
       </ScreenScrollView>
       <View
