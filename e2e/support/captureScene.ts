@@ -1,10 +1,11 @@
+import path from 'node:path';
+
 import AxeBuilder from '@axe-core/playwright';
 import {expect, type CDPSession, type Page} from '@playwright/test';
 import {memoize} from 'es-toolkit';
-import path from 'node:path';
 
-import {REPOSITORY_DIRECTORY} from '../../dev/stack/directories';
 import {SMALL_DISPLAY, STANDARD_DISPLAY, type Display} from './displays';
+import {REPOSITORY_DIRECTORY} from '../../dev/stack/directories';
 
 const OUTPUT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'screenshots');
 const COLOR_SCHEMES = ['light', 'dark'] as const;

@@ -1,5 +1,6 @@
-import {test as baseTest, expect, type Page} from '@playwright/test';
 import {randomBytes} from 'node:crypto';
+
+import {test as baseTest, expect, type Page} from '@playwright/test';
 
 import {Phone} from './phone';
 import {ServerClient} from './serverClient';

@@ -1,10 +1,13 @@
-import type {Page, Request} from '@playwright/test';
 import {randomUUID} from 'node:crypto';
 import {readFile} from 'node:fs/promises';
+
+import type {Page, Request} from '@playwright/test';
 
 import type {MapCamera} from '@/platform/map';
 import type {SqlValue} from '@/platform/sql';
 
+import {ErrorMonitor} from './errorMonitor';
+import type {Account} from './serverClient';
 import {
   CRASH_REPORT_PREFIX,
   STARTUP_REQUEST_STORAGE_KEY,
@@ -13,8 +16,6 @@ import {
 } from '../../dev/preview/previewControls';
 import {API_PATH} from '../../dev/preview/proxyRoutes';
 import type {DatabaseSeed} from '../../dev/testing/seedDatabase';
-import {ErrorMonitor} from './errorMonitor';
-import type {Account} from './serverClient';
 
 interface OpenAppOptions extends DatabaseSeed {
   /** Starts signed in to this account. */

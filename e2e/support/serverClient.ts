@@ -1,5 +1,6 @@
-import {expect, type APIRequestContext} from '@playwright/test';
 import {randomBytes} from 'node:crypto';
+
+import {expect, type APIRequestContext} from '@playwright/test';
 
 import type {components} from '@/api/generated/schema';
 import type {SessionCredentials} from '@/platform/secureStorage';
