@@ -1,4 +1,4 @@
-import {AccessibilityInfo} from 'react-native';
+import {AccessibilityInfo, Keyboard} from 'react-native';
 import Toast from 'react-native-root-toast';
 
 import {FONT_FAMILIES, RADII, THEME_COLORS, TYPE_SCALE} from '@/theme/tokens';
@@ -14,6 +14,8 @@ let visibleToast: unknown = null;
 /** Shows and announces a short confirmation, replacing the previous one. */
 export function showToast(message: string): void {
   const colors = THEME_COLORS[getThemeName()];
+  // On Android, the toast would appear behind the keyboard.
+  Keyboard.dismiss();
   if (visibleToast) {
     Toast.hide(visibleToast);
   }

@@ -62,20 +62,14 @@ export function useSheetMotion(
     [dragDistance],
   );
 
-  const backdropStyle = useAnimatedStyle(
-    () => ({opacity: openFraction.get()}),
-    [openFraction],
-  );
-  const panelStyle = useAnimatedStyle(
-    () => ({
-      transform: [
-        {
-          translateY:
-            (1 - openFraction.get()) * windowHeight + dragDistance.get(),
-        },
-      ],
-    }),
-    [openFraction, dragDistance, windowHeight],
-  );
+  const backdropStyle = useAnimatedStyle(() => ({opacity: openFraction.get()}));
+  const panelStyle = useAnimatedStyle(() => ({
+    transform: [
+      {
+        translateY:
+          (1 - openFraction.get()) * windowHeight + dragDistance.get(),
+      },
+    ],
+  }));
   return {backdropStyle, panelStyle, dragHandlers: panResponder.panHandlers};
 }

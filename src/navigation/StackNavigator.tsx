@@ -32,6 +32,8 @@ export function StackNavigator(): ReactElement {
     <Stack.Navigator
       screenOptions={{
         headerShown: false,
+        // From iOS 26, a rightward drag of a map would otherwise go back.
+        fullScreenGestureEnabled: false,
         animation: isMotionReduced ? 'fade' : 'default',
       }}>
       {safetyAcknowledged ? (
