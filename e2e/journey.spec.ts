@@ -124,7 +124,7 @@ test('a new place with an entrance and a note takes 7 taps', async ({
   await openSearchResult(page);
   await pressButton(page, 'Set my entrance');
   await pressButton(page, 'I’m at the door');
-  await expect(page.getByText(/Located to within/)).toBeVisible();
+  await expect(page.getByText(/At your location, within/)).toBeVisible();
   await pressButton(page, 'Save my entrance');
   await writeNote(page);
 

@@ -23,7 +23,7 @@ export function PositionStatusBanner({
       <StatusBanner
         tone="success"
         icon={LocateFixed}
-        message={`Located to within ${formatDistance(accuracyMeters)}.`}
+        message={`At your location, within ${formatDistance(accuracyMeters)}.`}
       />
     ))
     .with({status: 'imprecise'}, ({accuracyMeters, coordinates}) => (

@@ -81,7 +81,9 @@ it('moves to the current position and shows its accuracy', async () => {
 
   await pressButton('I’m at the door');
 
-  expect(await screen.findByText(/Located to within 16 ft/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/At your location, within 16 ft/),
+  ).toBeOnTheScreen();
   expect(screen.getByText('66 ft west of the address')).toBeOnTheScreen();
 });
 
