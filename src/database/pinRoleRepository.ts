@@ -9,14 +9,14 @@ interface PinRoleRow {
   role: PinRole;
 }
 
+/** Covers every account, so that one phone cannot confirm a pin twice. */
 export async function findPinRole(
   executor: SqlExecutor,
-  uid: string,
   communityPinId: string,
 ): Promise<PinRole | null> {
   const [row] = await executor.execute<PinRoleRow>(
-    'SELECT * FROM pinRoles WHERE uid = ? AND communityPinId = ?',
-    [uid, communityPinId],
+    'SELECT * FROM pinRoles WHERE communityPinId = ?',
+    [communityPinId],
   );
   return row?.role ?? null;
 }

@@ -35,9 +35,8 @@ export function usePinRole(
   communityPinId: string,
 ): UseQueryResult<PinRole | null> {
   const {database} = useServiceContext();
-  const {uid} = useSettings();
   return useQuery({
-    queryKey: ['contributions', uid, 'pinRole', communityPinId],
-    queryFn: () => (uid ? findPinRole(database, uid, communityPinId) : null),
+    queryKey: ['contributions', 'pinRole', communityPinId],
+    queryFn: () => findPinRole(database, communityPinId),
   });
 }

@@ -12,7 +12,7 @@ export interface CommunityPinCache extends PinContent {
   cachedAt: string;
 }
 
-/** An account's part in a community pin. With either, it cannot confirm that pin. */
+/** This phone's part in a community pin. With either, it cannot confirm that pin. */
 export type PinRole = 'author' | 'confirmer';
 
 /** The server's test for a confirmation: exact equality, without a tolerance. */

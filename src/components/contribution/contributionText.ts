@@ -17,12 +17,6 @@ interface ContributionStatus {
   explanation?: string;
 }
 
-export const CONTRIBUTION_KIND_NAMES: Record<ContributionKind, string> = {
-  new: 'New entrance',
-  correction: 'Correction',
-  confirmation: 'Confirmation',
-};
-
 const ACCEPTANCE_MESSAGES: Record<ContributionKind, string> = {
   new: 'Entrance shared. Thank you!',
   correction: 'Correction sent. Thank you!',

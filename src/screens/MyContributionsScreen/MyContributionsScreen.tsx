@@ -4,13 +4,11 @@ import {View} from 'react-native';
 
 import {AppText} from '@/components/AppText';
 import {ContributionCard} from '@/components/contribution/ContributionCard';
-import {CONTRIBUTION_KIND_NAMES} from '@/components/contribution/contributionText';
 import {useContributionActions} from '@/components/contribution/useContributionActions';
 import {ScreenContainer} from '@/components/ScreenContainer';
 import {ScreenHeader} from '@/components/ScreenHeader';
 import {ReadErrorBanner} from '@/components/StorageErrorBanner';
 import {useContributions} from '@/hooks/useContributions';
-import {formatCompactDate} from '@/models/dateFormats';
 
 import {NoContributions} from './components/NoContributions';
 
@@ -44,8 +42,7 @@ export function MyContributionsScreen(): ReactElement {
             <View className="px-gutter pb-3">
               <ContributionCard
                 contribution={contribution}
-                title={contribution.addressText}
-                subtitle={`${CONTRIBUTION_KIND_NAMES[contribution.kind]} · ${formatCompactDate(contribution.createdAt)}`}
+                isAddressVisible
                 actions={actions}
               />
             </View>

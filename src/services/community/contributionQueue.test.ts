@@ -126,9 +126,7 @@ describe('submitContribution', () => {
 
     await removeContribution(context, id);
 
-    expect(await findPinRole(context.database, 'test-uid', 'pin-2')).toBe(
-      'author',
-    );
+    expect(await findPinRole(context.database, 'pin-2')).toBe('author');
   });
 
   it('records no authorship when a repeated request returns another pin', async () => {
@@ -139,7 +137,7 @@ describe('submitContribution', () => {
 
     await submitContribution(context, DRAFT);
 
-    expect(await findPinRole(context.database, 'test-uid', 'pin-3')).toBeNull();
+    expect(await findPinRole(context.database, 'pin-3')).toBeNull();
   });
 });
 

@@ -76,7 +76,7 @@ export function ContributeForm({
         <StatusBanner
           tone="success"
           icon={ShieldCheck}
-          message="Only this pin and label are shared for this address. Your private notes are not sent."
+          message="Your private notes are not sent. Only this pin and label are shared."
         />
       </ScreenScrollView>
       <ScreenFooter>

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import MapPinPen from 'lucide-react-native/icons/map-pin-pen';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import type {ReactElement} from 'react';
@@ -12,10 +11,11 @@ import {LabeledButton} from '@/components/LabeledButton';
 import {useCommunityPin} from '@/hooks/useCommunityPin';
 import type {ContributionAddress} from '@/models/contribution';
 import type {Coordinates} from '@/models/coordinates';
-import {extractPlaceAddress, type PlaceAddress} from '@/models/savedPlace';
+import type {PlaceAddress} from '@/models/savedPlace';
 
 import {CommunityPinDetails} from './CommunityPinDetails';
 import {ConfirmPinButton} from './ConfirmPinButton';
+import {PinPositionRow} from './PinPositionRow';
 import {UnresolvedContribution} from './UnresolvedContribution';
 import {useContributeAction} from './useContributeAction';
 import {useLivePinUpdates} from './useLivePinUpdates';
@@ -33,7 +33,6 @@ export function CommunityLayerContent({
 }: CommunityLayerProps & {
   contributionAddress: ContributionAddress;
 }): ReactElement {
-  const navigation = useNavigation();
   const {placeKey} = contributionAddress;
   const {pin, status, refresh} = useCommunityPin(placeKey);
   const {openContribute, checkRequirements, requirementSheet} =
@@ -84,25 +83,11 @@ export function CommunityLayerContent({
         </>
       )}
       <UnresolvedContribution placeKey={placeKey} />
+      {pin && <PinPositionRow address={address} pin={pin} />}
       <AppText variant="caption" color="textSecondary">
         Community pins come from other users. They may be wrong or incomplete
         and carry no guarantee.
       </AppText>
-      {pin && (
-        <LabeledButton
-          label="Use as my entrance"
-          icon={LAYER_ICONS.personal}
-          variant="link"
-          isCompact
-          onPress={() =>
-            navigation.navigate('EntranceEditor', {
-              address: extractPlaceAddress(address),
-              initialCoordinates: {lat: pin.lat, lon: pin.lon},
-            })
-          }
-          className="-mt-3 self-start px-0"
-        />
-      )}
       {requirementSheet}
     </View>
   );

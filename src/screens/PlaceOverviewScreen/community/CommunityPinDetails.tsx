@@ -8,7 +8,7 @@ import {CommunityPinSummary} from '@/components/contribution/CommunityPinSummary
 import {StatusBanner} from '@/components/StatusBanner';
 import type {CommunityPinState} from '@/hooks/useCommunityPin';
 import type {CommunityPinCache} from '@/models/communityPin';
-import {formatCoordinates, type Coordinates} from '@/models/coordinates';
+import type {Coordinates} from '@/models/coordinates';
 import {formatDateTime, formatTime} from '@/models/dateFormats';
 
 interface CommunityPinDetailsProps {
@@ -47,9 +47,6 @@ export function CommunityPinDetails({
         referencePoint={
           entrance && {name: 'your entrance', coordinates: entrance}
         }>
-        <AppText variant="caption" color="textSecondary">
-          {formatCoordinates(pin)}
-        </AppText>
         {status !== 'offline' && (
           <AppText variant="caption" color="textSecondary">
             {refreshTexts[status]}

@@ -1,10 +1,12 @@
 import type {ReactElement} from 'react';
+import {useDebounce} from 'use-debounce';
 
 import {ContributionCard} from '@/components/contribution/ContributionCard';
-import {CONTRIBUTION_KIND_NAMES} from '@/components/contribution/contributionText';
 import {useContributionActions} from '@/components/contribution/useContributionActions';
 import {useUnresolvedContributions} from '@/hooks/useContributions';
-import {formatRelativeDateTime} from '@/models/dateFormats';
+
+// Most contributions are accepted sooner, and their card would only flash.
+const SENDING_CARD_DELAY_MS = 800;
 
 /** The status of the address's queued or rejected contribution, if it has one. */
 export function UnresolvedContribution({
@@ -16,18 +18,13 @@ export function UnresolvedContribution({
   const contribution = useUnresolvedContributions().data?.find(
     candidate => candidate.placeKey === placeKey,
   );
-  // The pressed button shows the first attempt, for which a card would only flash.
-  const isFirstAttempt =
-    contribution?.state === 'sent' && contribution.attemptCount === 1;
+  const [delayedId] = useDebounce(contribution?.id, SENDING_CARD_DELAY_MS);
+  const isVisible =
+    contribution?.state !== 'sent' || contribution.id === delayedId;
   return (
     <>
-      {contribution && !isFirstAttempt && (
-        <ContributionCard
-          contribution={contribution}
-          title={`Your ${CONTRIBUTION_KIND_NAMES[contribution.kind].toLowerCase()}`}
-          subtitle={formatRelativeDateTime(contribution.createdAt)}
-          actions={actions}
-        />
+      {contribution && isVisible && (
+        <ContributionCard contribution={contribution} actions={actions} />
       )}
       {actions.sheets}
     </>

@@ -51,7 +51,7 @@ export function EmailStep({
             What’s your email?
           </AppText>
           <AppText color="textSecondary">
-            {`We’ll send you a ${SIGN_IN_CODE_LENGTH}-digit code. No password needed.`}
+            {`We’ll send you a ${SIGN_IN_CODE_LENGTH}-digit code to sign in. There is no password to remember.`}
           </AppText>
         </View>
         <FormTextField
