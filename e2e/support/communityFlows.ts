@@ -1,11 +1,12 @@
 import {expect, type Page, type Request} from '@playwright/test';
 
+import type {components} from '@/api/generated/schema';
 import type {PlaceAddress} from '@/models/savedPlace';
 
-import {buildPlaceAddress} from '../../dev/testing/builders';
 import type {Phone} from './phone';
 import {openPlace, pressButton} from './placeActions';
 import type {ServerClient} from './serverClient';
+import {buildPlaceAddress} from '../../dev/testing/builders';
 
 /** The server accepts contributions only for an address that a search has returned. */
 export async function registerAddress(
@@ -13,13 +14,15 @@ export async function registerAddress(
   sampleAddressName: string,
 ): Promise<PlaceAddress> {
   const address = buildPlaceAddress(sampleAddressName);
-  await server.callApi('GET', '/search', {
+  const {results} = await server.callApi<
+    components['schemas']['SearchResponse']
+  >('GET', '/search', {
     params: {
       state: address.stateCode,
       q: `${address.addressLine} ${address.city}`,
     },
   });
-  return address;
+  return {...address, providerRef: results[0]!.providerRef};
 }
 
 /** Publishes a pin as another user, and returns its id. */

@@ -1,0 +1,139 @@
+import {act, screen} from '@testing-library/react-native';
+
+import {moveCoordinates} from '@/models/geometry';
+
+import {buildServerPin} from '../../../dev/testing/communityBuilders';
+import {
+  findButton,
+  renderCommunityLayer,
+} from '../../../dev/testing/renderCommunityLayer';
+
+async function renderSheet({hasPin = true} = {}) {
+  const app = await renderCommunityLayer({
+    prepare: ({api}) =>
+      api.onAny().reply(200, {pin: hasPin ? buildServerPin() : null}),
+  });
+  await app.user.press(
+    await findButton(hasPin ? 'Suggest correction' : 'Share new entrance'),
+  );
+  return {
+    ...app,
+    labelField: await screen.findByLabelText('Public label (optional)'),
+    movePinNorth: (distanceMeters: number) =>
+      act(async () =>
+        app.fakes.map
+          .getTopCanvas()
+          .dragTo(moveCoordinates(buildServerPin(), 'north', distanceMeters)),
+      ),
+  };
+}
+
+it('takes only the position from the personal entrance', async () => {
+  const {user, api} = await renderSheet({hasPin: false});
+
+  await user.press(await findButton('Start from my entrance'));
+  await user.press(await findButton('Share entrance'));
+
+  await screen.findByText('Entrance shared. Thank you!');
+  expect(JSON.parse(api.history.post[0]?.data).label).toBeNull();
+});
+
+it('corrects the label without moving the pin', async () => {
+  const {user, api, labelField} = await renderSheet();
+  const {lat, lon} = buildServerPin();
+
+  await user.paste(labelField, ' West   lobby ');
+  await user.press(await findButton('Send correction'));
+
+  await screen.findByText('Correction sent. Thank you!');
+  expect(JSON.parse(api.history.post[0]?.data)).toMatchObject({
+    lat,
+    lon,
+    label: 'West lobby',
+    targetPinId: 'pin-1',
+  });
+});
+
+it('warns about a sensitive label', async () => {
+  const {user, labelField} = await renderSheet();
+
+  await user.paste(labelField, 'Gate 4821');
+
+  expect(screen.getByText(/Everyone can see this label/)).toBeOnTheScreen();
+});
+
+it.each([
+  {
+    label: 'East  lobby ',
+    distanceMeters: 0,
+    expectedError: /Move the pin or change the label/,
+  },
+  {
+    label: 'x'.repeat(61),
+    distanceMeters: 20,
+    expectedError: /60 characters or fewer/,
+  },
+  {label: 'Gate', distanceMeters: 3100, expectedError: /too far to share/},
+])(
+  'refuses to send with $expectedError',
+  async ({label, distanceMeters, expectedError}) => {
+    const {user, api, labelField, movePinNorth} = await renderSheet();
+    await user.paste(labelField, label);
+    await movePinNorth(distanceMeters);
+
+    await user.press(await findButton('Send correction'));
+
+    expect(await screen.findByText(expectedError)).toBeOnTheScreen();
+    expect(api.history.post).toHaveLength(0);
+  },
+);
+
+it('asks before sending a pin more than 500 m from the address', async () => {
+  const {user, api, movePinNorth} = await renderSheet();
+  await movePinNorth(600);
+
+  await user.press(await findButton('Send correction'));
+  const confirmButton = await findButton('Send anyway');
+  expect(api.history.post).toHaveLength(0);
+  await user.press(confirmButton);
+
+  expect(
+    await screen.findByText('Correction sent. Thank you!'),
+  ).toBeOnTheScreen();
+});
+
+it('keeps the form when the contribution cannot be stored', async () => {
+  const {user, fakes, labelField} = await renderSheet();
+  await user.paste(labelField, 'West lobby');
+  fakes.sql.failingStatementPattern = /INSERT INTO contributions/;
+
+  await user.press(await findButton('Send correction'));
+
+  expect(await screen.findByText(/Could not save/)).toBeOnTheScreen();
+  expect(labelField).toHaveDisplayValue('West lobby');
+});
+
+it('shows the daily limit on the place after 429', async () => {
+  const {user, api, movePinNorth} = await renderSheet();
+  api
+    .onPost()
+    .reply(429, {code: 'daily_limit_reached'}, {'retry-after': '3600'});
+  await movePinNorth(20);
+
+  await user.press(await findButton('Send correction'));
+
+  expect(
+    await screen.findByText(
+      /20 contributions a day. This one will be sent after/,
+    ),
+  ).toBeOnTheScreen();
+});
+
+it('asks before discarding a moved pin', async () => {
+  const {user, movePinNorth} = await renderSheet();
+  await movePinNorth(20);
+
+  await user.press(await findButton('Close'));
+
+  expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+});
