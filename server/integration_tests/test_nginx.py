@@ -1,5 +1,7 @@
 import json
 from collections import Counter
+from contextlib import ExitStack
+from http.client import HTTPSConnection
 
 import pytest
 
@@ -9,7 +11,7 @@ from integration_tests.clients import (
     build_unique_client_ip,
     build_unique_email,
 )
-from service_stack.processes import TIMEOUT_SECONDS, wait_until
+from service_stack.processes import HOST, TIMEOUT_SECONDS, wait_until
 
 PRIVATE_TEXT = "Zebulon"
 
@@ -40,6 +42,21 @@ def test_upgrades_the_live_socket(proxy_client):
         proxy_client.contribute_pin(place_key).raise_for_status()
 
         assert json.loads(live_socket.recv(TIMEOUT_SECONDS)) == {"placeKey": place_key}
+
+
+def test_refuses_a_ninth_concurrent_upload_from_one_client(nginx, proxy_client):
+    headers = {"Content-Length": "1", "Expect": "100-continue"}
+
+    with ExitStack() as exit_stack:
+        for _ in range(8):
+            connection = HTTPSConnection(HOST, nginx.process.port, context=proxy_client.ssl_context)
+            exit_stack.callback(connection.close)
+            connection.request("POST", "/snapshots", headers=headers)
+            # Waits for "100 Continue", which shows that the upload has begun.
+            connection.sock.recv(1024)
+
+        assert get_error(proxy_client.upload_snapshot()) == (503, "service_unavailable")
+        assert proxy_client.get("/snapshots").status_code == 200
 
 
 @pytest.mark.parametrize(

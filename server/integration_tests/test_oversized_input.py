@@ -85,7 +85,7 @@ def test_snapshot_near_both_limits_is_stored_and_returned(proxy_client):
 
 @pytest.mark.parametrize(
     "create_message",
-    [lambda: bytes(64 * MEBIBYTE), lambda: repeat(bytes(1024), OVERSIZED_MEBIBYTE_COUNT * 1024)],
+    [lambda: bytes(64 * MEBIBYTE), lambda: repeat(bytes(1024), 64 * 1024)],
     ids=["one frame", "small fragments"],
 )
 def test_oversized_socket_message_never_reaches_the_consumer(proxy_client, create_message):
