@@ -1,3 +1,4 @@
+import {isEqual} from 'es-toolkit';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import {memo, useRef, type ReactElement} from 'react';
 import {View} from 'react-native';
@@ -71,4 +72,5 @@ function SwipeableRow({
   );
 }
 
-export const SavedPlaceRow = memo(SwipeableRow);
+// After a visit or a deletion, each shifted row gets a new but equal `place` object.
+export const SavedPlaceRow = memo(SwipeableRow, isEqual);
