@@ -156,4 +156,13 @@ test('restore preview', async ({page, phone, server}) => {
   await clickButton(page, 'Replace');
   await page.getByText('Nothing was changed').waitFor();
   await captureScene(page, 'backup-restore-failed');
+
+  // A transaction that never ends keeps the retry in progress.
+  await page.evaluate(async () => {
+    const connection = await window.preview.fakes.sql.openConnection();
+    connection.runTransaction(() => new Promise(() => {}));
+  });
+  await clickButton(page, 'Continue');
+  await clickButton(page, 'Replace');
+  await captureScene(page, 'backup-restore-applying');
 });

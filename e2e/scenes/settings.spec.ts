@@ -20,6 +20,11 @@ const SIGNED_OUT_SCENES: Record<string, Partial<Settings>> = {
 
 const BACKUP_SCENES: Record<string, Partial<Settings>> = {
   'backed-up': {},
+  'awaiting-first-backup': {
+    backupEnabled: false,
+    lastConfirmedBackupAt: null,
+    restoredSnapshotIds: ['other-snapshot'],
+  },
   'backup-outdated': {dataRevision: 2},
   failed: {backupFailureReason: 'tooManyPlaces'},
   held: {

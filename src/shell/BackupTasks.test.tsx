@@ -1,5 +1,4 @@
-import {act, screen, waitFor} from '@testing-library/react-native';
-import {AppState} from 'react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 
 import {updateSettings} from '@/database/settingsRepository';
 
@@ -10,10 +9,10 @@ import {
   stubSnapshotRoutes,
 } from '../../dev/testing/backup/backupFixtures';
 import {openSettings} from '../../dev/testing/backup/settingsNavigation';
+import {emitAppState} from '../../dev/testing/emitAppState';
 import {renderApp} from '../../dev/testing/renderApp';
 
 function renderAppAtRevision(dataRevision: number) {
-  jest.mocked(AppState.addEventListener).mockClear();
   return renderApp({
     isSignedIn: true,
     places: [{}],
@@ -37,12 +36,7 @@ it('runs a due backup on return to the foreground', async () => {
   await updateSettings(context.database, {dataRevision: 2});
   expect(listUploads(api)).toHaveLength(0);
 
-  await act(async () => {
-    for (const [, listener] of jest.mocked(AppState.addEventListener).mock
-      .calls) {
-      listener('active');
-    }
-  });
+  await emitAppState('active');
 
   await waitFor(() => expect(listUploads(api)).toHaveLength(1));
 });

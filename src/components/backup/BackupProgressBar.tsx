@@ -1,8 +1,9 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {ActivityIndicator, View} from 'react-native';
 
 import {useAnnouncement} from '@/hooks/useAnnouncement';
 import type {BackupProgress, BackupStage} from '@/models/backupProgress';
+import {useThemeColors} from '@/theme/useTheme';
 
 import {AppText} from '../AppText';
 
@@ -26,6 +27,7 @@ export function BackupProgressBar({
 }: {
   progress: BackupProgress;
 }): ReactElement {
+  const colors = useThemeColors();
   const label = STAGE_LABELS[stage];
   const percent =
     fraction === undefined ? undefined : Math.floor(fraction * 100);
@@ -43,7 +45,9 @@ export function BackupProgressBar({
         <AppText variant="label" className="flex-1">
           {label}
         </AppText>
-        {percent !== undefined && (
+        {percent === undefined ? (
+          <ActivityIndicator aria-hidden color={colors.personal} />
+        ) : (
           <AppText variant="label" color="textSecondary">
             {percent}%
           </AppText>

@@ -37,7 +37,7 @@ export const FAILURE_MESSAGES: Record<BackupFailureReason, string> = {
 };
 
 export function describeFailure(error: unknown): string {
-  return `Nothing was changed. ${FAILURE_MESSAGES[getFailureReason(error)]}`;
+  return `${FAILURE_MESSAGES[getFailureReason(error)]} Nothing was changed.`;
 }
 
 export function describeHold({reason, snapshot}: BackupHold): string {

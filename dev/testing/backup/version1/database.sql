@@ -42,12 +42,14 @@ CREATE TABLE savedPlaces (
 ) STRICT;
 INSERT INTO savedPlaces VALUES ('Kq3xV9mT2bL8nR5wYc7_d', 'José’s Café ☕', '100 E Main St', 'Suite 4', 'Columbus', 'OH', '43215', 39.95661, -82.99672, 'OH:43215:100:EMAINST', 1, '2026-12-20T16:45:10.250Z', '2026-11-02T14:00:00.000Z', '2026-11-03T09:30:00.000Z', NULL, 0.09346018453738936, -0.76081205048677, 0.6422073012200605, 'joses cafe ☕', ' joses cafe ☕ 100 e east main st street saint ste suite 4 columbus oh 43215 ', 'loading dock', 'ring bell twice ask for 李 at receiving 🚚');
 INSERT INTO savedPlaces VALUES ('Zp6hD1sF4gJ0kN-uEa9Bv', 'Pump station', '7 County Road 12', NULL, 'Marfa', 'TX', NULL, 30.309412345678, -104.020612345678, NULL, 0, NULL, '2026-12-01T18:00:00.000Z', '2026-12-01T18:00:00.000Z', NULL, -0.2091555749815581, -0.8375933912874043, 0.504669452538787, 'pump station', ' pump station 7 county rd road 12 marfa tx ', '', '');
-INSERT INTO savedPlaces VALUES ('Hy7tR4eW1qA9sD6fG3jKl', 'Riverside Medical Supply', '100 E Main St', NULL, 'Columbus', 'OH', '43215', 39.9563, -82.9969, 'OH:43215:100:EMAINST', 0, NULL, '2026-01-05T14:00:00.000Z', '2026-01-05T14:00:00.000Z', '2027-01-02T08:00:00.000Z', 0.09345821801707642, -0.7608157928389703, 0.6422031538788031, 'riverside medical supply', ' riverside medical supply 100 e east main st street saint columbus oh 43215 ', '', 'closed on mondays');
+INSERT INTO savedPlaces VALUES ('Hy7tR4eW1qA9sD6fG3jKl', 'Riverside Medical Supply', '100 E Main St', NULL, 'Columbus', 'OH', '43215', 39.9563, -82.9969, 'OH:43215:100:EASTMAINSTREET', 0, NULL, '2026-01-05T14:00:00.000Z', '2026-01-05T14:00:00.000Z', '2027-01-02T08:00:00.000Z', 0.09345821801707642, -0.7608157928389703, 0.6422031538788031, 'riverside medical supply', ' riverside medical supply 100 e east main st street saint columbus oh 43215 ', '', 'closed on mondays');
 CREATE INDEX savedPlacesByName ON savedPlaces (
-  nameSortKey, id, favorite, searchText, entranceFilterText, noteFilterText
+  nameSortKey, id, deletedAt, favorite,
+  searchText, entranceFilterText, noteFilterText
 ) WHERE deletedAt IS NULL;
 CREATE INDEX savedPlacesByVisit ON savedPlaces (
-  lastVisitedAt DESC, id, favorite, searchText, entranceFilterText, noteFilterText,
+  lastVisitedAt DESC, id, deletedAt, favorite,
+  searchText, entranceFilterText, noteFilterText,
   vectorX, vectorY, vectorZ
 ) WHERE deletedAt IS NULL;
 CREATE INDEX savedPlacesByStateAndVisit
@@ -96,7 +98,7 @@ CREATE TABLE communityPinCache (
   confirmations INTEGER NOT NULL,
   cachedAt TEXT NOT NULL
 ) STRICT;
-INSERT INTO communityPinCache VALUES ('OH:43215:100:EMAINST', 'pin-1', 39.9564, -82.9964, 'East lobby', 7, '2026-01-06T14:15:00.000Z');
+INSERT INTO communityPinCache VALUES ('OH:43215:100:EASTMAINSTREET', 'pin-1', 39.9564, -82.9964, 'East lobby', 7, '2026-01-06T14:15:00.000Z');
 
 CREATE TABLE contributions (
   id TEXT PRIMARY KEY,
@@ -116,7 +118,7 @@ CREATE TABLE contributions (
   attemptCount INTEGER NOT NULL DEFAULT 0,
   nextAttemptAt TEXT
 ) STRICT;
-INSERT INTO contributions VALUES ('contribution-1', 'test-uid', 'correction', 'OH:43215:100:EMAINST', '100 E Main St, Columbus, OH', 'pin-1', 39.9566, -82.9967, 'Dock on the alley', 'pending_local', '2026-01-07T15:00:00.000Z', NULL, NULL, 0, NULL);
+INSERT INTO contributions VALUES ('contribution-1', 'test-uid', 'correction', 'OH:43215:100:EASTMAINSTREET', '100 E Main St, Columbus, OH', 'pin-1', 39.9566, -82.9967, 'Dock on the alley', 'pending_local', '2026-01-07T15:00:00.000Z', NULL, NULL, 0, NULL);
 CREATE INDEX contributionsByAccount ON contributions (uid, placeKey);
 
 CREATE TABLE pinRoles (

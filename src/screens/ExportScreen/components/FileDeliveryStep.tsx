@@ -72,8 +72,8 @@ export function FileDeliveryStep({
       <ScreenScrollView contentContainerClassName="gap-5 pt-3">
         <PageHeading
           stepLabel="Step 2 of 2"
-          title="Save the file"
-          description="Put it somewhere other than this phone, such as a cloud drive."
+          title={isDelivered ? 'Export complete' : 'Save the file'}
+          description="Keep the file somewhere other than this phone, such as a cloud drive."
         />
         {bannerName ? <StatusBanner {...RESULT_BANNERS[bannerName]} /> : null}
         <FileCard
@@ -90,7 +90,7 @@ export function FileDeliveryStep({
             isLoading={isPending && variables.method === method}
             isDisabled={isPending && variables.method !== method}
             onPress={() => mutate({preparedExport, method})}
-            className="min-w-[47%] grow"
+            className="min-w-[47%] grow px-2"
             {...buttonProps}
           />
         ))}

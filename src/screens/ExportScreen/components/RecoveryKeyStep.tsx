@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import {useState, type ReactElement} from 'react';
-import {Platform, StyleSheet, View} from 'react-native';
+import {Platform, View, type TextStyle} from 'react-native';
 
 import {AppText} from '@/components/AppText';
 import {PageHeading} from '@/components/backup/PageHeading';
@@ -12,6 +12,12 @@ import {ScreenScrollView} from '@/components/ScreenScrollView';
 import {StatusBanner} from '@/components/StatusBanner';
 import {useServiceContext} from '@/hooks/useServiceContext';
 import {splitRecoveryKey} from '@/models/recoveryKey';
+
+const KEY_GROUP_STYLE: TextStyle = {
+  fontFamily: Platform.select({ios: 'Menlo', default: 'monospace'}),
+  fontWeight: 'bold',
+  letterSpacing: 2,
+};
 
 interface RecoveryKeyStepProps {
   recoveryKey: string;
@@ -48,7 +54,7 @@ export function RecoveryKeyStep({
                 aria-label={[...group].join(' ')}
                 variant="title"
                 className="min-w-[33%] px-1 py-[7px] text-center"
-                style={styles.keyGroup}>
+                style={KEY_GROUP_STYLE}>
                 {group}
               </AppText>
             ))}
@@ -73,11 +79,3 @@ export function RecoveryKeyStep({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  keyGroup: {
-    fontFamily: Platform.select({ios: 'Menlo', default: 'monospace'}),
-    fontWeight: 'bold',
-    letterSpacing: 1.5,
-  },
-});

@@ -1,7 +1,7 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useEffect, type ReactElement} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
-import {View} from 'react-native';
+import {Keyboard, View} from 'react-native';
 import {z} from 'zod';
 
 import {AppText} from '@/components/AppText';
@@ -61,6 +61,7 @@ export function KeyEntryStep({
   const submitKey = handleSubmit(({recoveryKey}) =>
     mutate(recoveryKey, {
       onError: importError => {
+        Keyboard.dismiss();
         if (isDecryptionFailure(importError)) {
           setError('recoveryKey', {message: FAILURE_MESSAGES.decryptionFailed});
         }
