@@ -8,7 +8,8 @@ from addresses.matches import AddressMatch
 from addresses.normalization import build_number_key
 from addresses.parsing.house_numbers import simplify_house_number
 from addresses.parsing.query import ParsedQuery
-from addresses.request_plan import plan_requests
+from addresses.ranking import select_exact_matches
+from addresses.request_plan import RequestBatch, plan_requests
 
 
 @dataclass(frozen=True)
@@ -21,10 +22,10 @@ class GeocodingResult:
 def geocode_queries(
     queries: list[ParsedQuery], get_matches: Callable[[str], list[AddressMatch]]
 ) -> GeocodingResult:
-    """Stops at the first batch with matches, unless the provider truncated them."""
+    """Returns the matches, with the interpretation that they fit best."""
     result = GeocodingResult(queries[0])
     for batch in plan_requests(queries):
-        if result.matches and not (result.is_truncated and batch.query == result.query):
+        if not _may_improve_result(batch, result):
             continue
         responses = [get_matches(address) for address in batch.addresses]
         matches = [
@@ -37,8 +38,19 @@ def geocode_queries(
             is_truncated = result.is_truncated or any(
                 _is_truncated(response, batch.query) for response in responses
             )
-            result = GeocodingResult(batch.query, result.matches + matches, is_truncated)
+            default_query = result.query if result.matches else batch.query
+            matches = result.matches + matches
+            # The provider silently drops words, so its matches may fit another interpretation.
+            exact_queries = (query for query in queries if select_exact_matches(matches, query))
+            result = GeocodingResult(next(exact_queries, default_query), matches, is_truncated)
     return result
+
+
+def _may_improve_result(batch: RequestBatch, result: GeocodingResult) -> bool:
+    if result.is_truncated or not result.matches:
+        return True
+    # A loose match on one interpretation must not hide an exact match on the next.
+    return batch.query != result.query and not select_exact_matches(result.matches, result.query)
 
 
 def _is_truncated(response: list[AddressMatch], query: ParsedQuery) -> bool:

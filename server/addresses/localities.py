@@ -21,10 +21,12 @@ class StateLocalities:
         self._postcode_counts_by_city = Counter(fold_text(record["city"]) for record in records)
         # A neighborhood, township or abbreviation maps to the postal cities that serve it.
         self._postal_cities_by_key: defaultdict[str, set[str]] = defaultdict(set)
+        self._postcodes_by_key: defaultdict[str, set[str]] = defaultdict(set)
         for record in records:
             aliases = record["acceptable_cities"] + record["unacceptable_cities"]
-            for name in [record["city"], *aliases]:
-                self._postal_cities_by_key[build_name_key(name)].add(fold_text(record["city"]))
+            for key in map(build_name_key, [record["city"], *aliases]):
+                self._postal_cities_by_key[key].add(fold_text(record["city"]))
+                self._postcodes_by_key[key].add(record["zip_code"])
         self._name_keys = sorted(self._postal_cities_by_key)
         self._postal_city_by_key = {
             build_name_key(city): city for city in self._postcode_counts_by_city
@@ -39,18 +41,24 @@ class StateLocalities:
     def has_postal_city(self, name: str) -> bool:
         return build_name_key(name) in self._postal_city_by_key
 
+    def has_postal_city_prefix(self, prefix: str) -> bool:
+        return any(city.startswith(prefix) for city in self.complete_city(prefix))
+
+    def is_city_of_postcode(self, name: str, postcode: str) -> bool:
+        """True for the postal city of `postcode` and for its aliases, such as "Manhattan"."""
+        return postcode in self._postcodes_by_key.get(build_name_key(name), ())
+
     def get_postal_spelling(self, name: str) -> str:
         """Returns "O FALLON" for "OFALLON", and `name` itself when it is no postal city."""
         return self._postal_city_by_key.get(build_name_key(name), name)
 
     def complete_city(self, partial_name: str) -> list[str]:
         """Returns the postal cities that `partial_name` begins or is an alias of, largest first."""
-        cities = self._postal_cities_by_key.get(build_name_key(partial_name))
-        if cities is None:
-            keys = _filter_by_prefix(self._name_keys, build_prefix_key(partial_name))
-            cities = {city for key in keys if (city := self._postal_city_by_key.get(key))}
-            if not cities and len(partial_name) >= MIN_ALIAS_PREFIX_LENGTH:
-                cities = {city for key in keys for city in self._postal_cities_by_key[key]}
+        keys = _filter_by_prefix(self._name_keys, build_prefix_key(partial_name))
+        cities = {city for key in keys if (city := self._postal_city_by_key.get(key))}
+        cities.update(self._postal_cities_by_key.get(build_name_key(partial_name), ()))
+        if not cities and len(partial_name) >= MIN_ALIAS_PREFIX_LENGTH:
+            cities = {city for key in keys for city in self._postal_cities_by_key[key]}
         return sorted(cities, key=lambda city: (-self._postcode_counts_by_city[city], city))
 
 

@@ -12,7 +12,7 @@ from addresses.normalization import (
     build_prefix_key,
 )
 from addresses.parsing.query import ParsedQuery
-from addresses.vocabulary import DIRECTIONALS, SUFFIXES
+from addresses.vocabulary import DIRECTIONALS, PRIMARY_SUFFIXES, SUFFIXES
 
 MIN_CITY_SIMILARITY = 0.75
 
@@ -25,7 +25,7 @@ def rank_matches(matches: list[AddressMatch], query: ParsedQuery) -> list[Addres
             _matches_city(match, query),
             match.postcode.startswith(query.postcode_prefix),
             _resembles_city(match, query),
-            is_exact_match(match, query),
+            _is_exact_match(match, query),
             build_name_key(match.street) == build_name_key(query.street),
         ]
         return [not criterion for criterion in criteria], match.city, match
@@ -33,21 +33,39 @@ def rank_matches(matches: list[AddressMatch], query: ParsedQuery) -> list[Addres
     return merge_aliases(sorted(matches, key=build_sort_key))
 
 
-def is_exact_match(match: AddressMatch, query: ParsedQuery) -> bool:
+def select_exact_matches(matches: list[AddressMatch], query: ParsedQuery) -> list[AddressMatch]:
+    """For "Main St", E Main St is only similar in a city that also has the number on Main St."""
+    matches = [match for match in matches if _is_exact_match(match, query)]
+    literal_matches = [match for match in matches if not _adds_directional(match, query)]
+    literal_cities = {match.city for match in literal_matches}
+    return [
+        match for match in matches if match in literal_matches or match.city not in literal_cities
+    ]
+
+
+def _is_exact_match(match: AddressMatch, query: ParsedQuery) -> bool:
     return (
         build_number_key(match.house_number) == build_number_key(query.house_number)
         and _matches_street(match, query)
+        # "NE" is not Nebraska when the street has another directional.
+        and not (query.ignored_text.upper() == "NE" and _adds_directional(match, query))
         and _matches_city(match, query)
-        # Beside a city, a wrong ZIP is a common slip. Alone, the ZIP is the locality.
+        # Beside a city, a wrong ZIP is a common error. Alone, the ZIP is the locality.
         and (bool(query.city) or match.postcode.startswith(query.postcode_prefix))
     )
 
 
+def _adds_directional(match: AddressMatch, query: ParsedQuery) -> bool:
+    added_words = set(abbreviate_words(match.street)) - set(abbreviate_words(query.street))
+    return not DIRECTIONALS.isdisjoint(added_words)
+
+
 def _matches_city(match: AddressMatch, query: ParsedQuery) -> bool:
-    if not query.city:
+    localities = get_state_localities(query.state_code)
+    if not query.city or localities.is_city_of_postcode(query.city, match.postcode):
         return True
     city_key = build_name_key(match.city)
-    if get_state_localities(query.state_code).has_postal_city(query.city):
+    if localities.has_postal_city(query.city):
         return city_key == build_name_key(query.city)
     return city_key.startswith(build_prefix_key(query.city))
 
@@ -59,14 +77,20 @@ def _resembles_city(match: AddressMatch, query: ParsedQuery) -> bool:
 
 
 def _matches_street(match: AddressMatch, query: ParsedQuery) -> bool:
-    """The query may omit the suffix and, while it names no locality, the directionals."""
-    typed_words = _normalize_street(query.street, query.state_code)
+    """The query may omit the suffix and the directionals."""
     words = _normalize_street(match.street, match.state_code)
-    if not query.has_locality and DIRECTIONALS.isdisjoint(typed_words):
-        words = [word for word in words if word not in DIRECTIONALS]
-    spellings = [words, words[:-1]] if words and words[-1] in SUFFIXES else [words]
-    typed_key = build_name_key(" ".join(typed_words))
-    return any(build_name_key(" ".join(spelling)) == typed_key for spelling in spellings)
+    name_indexes = [index for index, word in enumerate(words) if word not in DIRECTIONALS]
+    if len(name_indexes) > 1 and words[name_indexes[-1]] in SUFFIXES:
+        name_indexes.pop()
+    elif name_indexes == [1] and words[1] in PRIMARY_SUFFIXES:
+        # The directional in "North St" is the name.
+        name_indexes = [0]
+    pattern = "".join(
+        f"(?:{build_name_key(word)}){'' if index in name_indexes else '?'}"
+        for index, word in enumerate(words)
+    )
+    typed_words = _normalize_street(query.street, query.state_code)
+    return re.fullmatch(pattern, build_name_key(" ".join(typed_words))) is not None
 
 
 def _normalize_street(street: str, state_code: str) -> list[str]:
@@ -76,4 +100,6 @@ def _normalize_street(street: str, state_code: str) -> list[str]:
         rf"\b(?:{state_code}|SR|SH|STATE|ST(?= RTE))(?: RTE| HWY| RD)? (?=\d)", "SR ", text
     )
     text = re.sub(r"\bUS (?:RTE|HWY) (?=\d)", "US ", text)
+    text = re.sub(r"\b(?:IH|INTERSTATE)(?: HWY)? (?=\d)", "I ", text)
+    text = re.sub(r"\b(?:FM|FARM TO MARKET)(?: RD)? (?=\d)", "FM ", text)
     return re.sub(r"\bCO (?:RD|RTE|HWY) ", "CR ", text).split()

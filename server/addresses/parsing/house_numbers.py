@@ -3,9 +3,10 @@ import re
 from addresses.parsing.streets import accepts_route_number, find_street_end, has_street_name
 from addresses.parsing.tokens import Token, join_words, split_segments
 from addresses.parsing.units import introduces_identifier
-from addresses.vocabulary import NUMBER_WORDS
+from addresses.vocabulary import NUMBER_WORDS, PRIMARY_SUFFIXES
 
 _MAX_RANGE_SPAN = 100
+_NUMBER_SUFFIX_PATTERN = re.compile(r"(?:[ -]\d/\d|-?[A-Z])$")
 
 HOUSE_NUMBER_PATTERN = re.compile(
     r"""
@@ -37,7 +38,13 @@ def simplify_house_number(house_number: str) -> str:
     bounds = re.fullmatch(r"(\d{3,})-(\d+)", house_number)
     if bounds and 0 < int(bounds[2]) - int(bounds[1]) < _MAX_RANGE_SPAN:
         return bounds[1]
-    return re.sub(r"[ -]\d/\d$|-?[A-Z]$| ", "", house_number)
+    return _NUMBER_SUFFIX_PATTERN.sub("", house_number).replace(" ", "")
+
+
+def get_number_suffix(house_number: str) -> str:
+    """Returns the letter of "10A" or the fraction of "720 1/2", if there is one."""
+    suffix = _NUMBER_SUFFIX_PATTERN.search(house_number)
+    return suffix[0].lstrip(" -") if suffix else ""
 
 
 def _read_house_number(tokens: list[Token]) -> str:
@@ -72,16 +79,18 @@ def _supersedes_candidate(tokens: list[Token], index: int, later_index: int) -> 
         return False
     between_tokens = tokens[end_index:later_index]
     if not between_tokens:
-        # "Motel 6 100 Main St", but not "100 29 Palms Hwy" or "20713 2700 N Ave".
-        return (
-            _begins_street(later_street)
-            and has_street_name(later_street[:1])
-            and len(later_token.word) > min(2, len(token.word))
-        )
+        if not _begins_street(later_street):
+            return False
+        if has_street_name(later_street[:1]):
+            # "Motel 6 100 Main St", but not "100 29 Palms Hwy".
+            return not token.starts_segment or len(later_token.word) > min(2, len(token.word))
+        # "43215 90 W Broad St", but not "20713 2700 N Ave".
+        return later_street[1].abbreviation not in PRIMARY_SUFFIXES
     if (
         not has_street_name(between_tokens)
         or find_street_end(between_tokens) is not None
         or accepts_route_number(between_tokens)
+        or (between_tokens[-1].word == "I" and not has_street_name(between_tokens[:-1]))
     ):
         return False
     if not later_token.starts_segment:

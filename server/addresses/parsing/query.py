@@ -1,9 +1,10 @@
 """Turns typed or pasted text into the addresses that it may mean."""
 
+import re
 from dataclasses import dataclass, replace
 
 from addresses.localities import StateLocalities, get_state_localities
-from addresses.normalization import abbreviate_word, expand_word
+from addresses.normalization import abbreviate_word, expand_word, split_leading_directional
 from addresses.parsing.house_numbers import split_at_house_number
 from addresses.parsing.postcodes import POSTCODE_LENGTH, extract_postcode
 from addresses.parsing.splitting import split_street_and_city
@@ -12,11 +13,12 @@ from addresses.parsing.tokens import Token, join_words, tokenize_query
 from addresses.parsing.typed_states import (
     find_address_ends,
     find_state_start,
+    remove_partial_state,
     remove_text_after_state,
 )
-from addresses.parsing.units import extract_units, format_unit
+from addresses.parsing.units import begins_designator, extract_units, format_unit
 from addresses.states import find_state_code
-from addresses.vocabulary import PRIMARY_SUFFIXES
+from addresses.vocabulary import DIRECTIONALS, PRIMARY_SUFFIXES, SUFFIXES
 
 
 @dataclass(frozen=True)
@@ -50,6 +52,7 @@ def parse_query(query: str, state_code: str) -> list[ParsedQuery]:
     tokens = remove_text_after_state(tokens, localities)
     if not tokens:
         return []
+    tokens = remove_partial_state(tokens, localities)
 
     is_local_postcode = bool(postcode) and localities.has_postcode_prefix(postcode)
     is_ignored_postcode = len(postcode) == POSTCODE_LENGTH and not is_local_postcode
@@ -71,6 +74,8 @@ def parse_query(query: str, state_code: str) -> list[ParsedQuery]:
                 has_whole_street=is_whole_street(split.street),
             )
             interpretations += [interpretation, *_complete_suffix(interpretation)]
+    for list_alternatives in (_add_ordinal_ending, _separate_house_letter, _remove_partial_word):
+        interpretations += list_alternatives(interpretations[0])
     return list(dict.fromkeys(interpretations))
 
 
@@ -90,13 +95,42 @@ def _list_other_states(
 def _complete_suffix(query: ParsedQuery) -> list[ParsedQuery]:
     """Reads "Main Stre" as Main St, so that results persist while the suffix is being typed."""
     name, _, last_word = query.street.rpartition(" ")
-    suffixes = [
+    suffixes = {
         suffix
-        for suffix in PRIMARY_SUFFIXES
+        for suffix in SUFFIXES
         if expand_word(suffix)[:-1].startswith(last_word)
         # "Main Str" and "Main St S" are both whole, but only the first begins a suffix.
         and (not query.has_whole_street or abbreviate_word(last_word) == suffix)
-    ]
+    }
+    suffixes = suffixes & PRIMARY_SUFFIXES or suffixes
     if not name or query.has_locality or len(suffixes) != 1:
         return []
-    return [replace(query, street=f"{name} {suffixes[0]}")]
+    return [replace(query, street=f"{name} {suffixes.pop()}")]
+
+
+def _add_ordinal_ending(query: ParsedQuery) -> list[ParsedQuery]:
+    """Reads "W 25 St" as W 25th St."""
+    directional, remainder = split_leading_directional(query.street)
+    name, *endings = remainder.split()
+    if not name.isdigit() or (endings and abbreviate_word(endings[0]) not in PRIMARY_SUFFIXES):
+        return []
+    is_teen = name[-2:-1] == "1"
+    ordinal = name + ("TH" if is_teen else {"1": "ST", "2": "ND", "3": "RD"}.get(name[-1], "TH"))
+    return [replace(query, street=" ".join([directional, ordinal, *endings]).strip())]
+
+
+def _separate_house_letter(query: ParsedQuery) -> list[ParsedQuery]:
+    """Reads "221 B Baker St" as unit B of 221 Baker St, but keeps "B St" and "B B King Blvd"."""
+    parts = re.fullmatch(r"([A-D]) ((?:[NSEW] )?(\w{3,}).*)", query.street)
+    if parts is None or abbreviate_word(parts[3]) in PRIMARY_SUFFIXES:
+        return []
+    return [replace(query, street=parts[2], unit_number=f"{parts[1]} {query.unit_number}".strip())]
+
+
+def _remove_partial_word(query: ParsedQuery) -> list[ParsedQuery]:
+    """The apparent city in "Main St Sui" or "Main St Northw" may begin a unit or a directional."""
+    is_partial_word = begins_designator(query.city) or any(
+        expand_word(directional).startswith(query.city) for directional in DIRECTIONALS
+    )
+    is_known_city = get_state_localities(query.state_code).has_city(query.city)
+    return [replace(query, city="")] if is_partial_word and not is_known_city else []

@@ -6,6 +6,7 @@ from itertools import takewhile
 from addresses.localities import StateLocalities
 from addresses.parsing.cities import find_city_starts, find_partial_city_start
 from addresses.parsing.streets import (
+    ends_with_suffix,
     find_street_end,
     find_street_ends,
     has_street_name,
@@ -17,6 +18,8 @@ from addresses.vocabulary import DIRECTIONALS, PRIMARY_SUFFIXES
 
 _QUADRANTS = frozenset({"NE", "NW", "SE", "SW"})
 _MIN_AMBIGUOUS_CITY_PREFIX_LENGTH = 3
+# One more word beside a known city may name an unlisted one, such as "North Hamilton".
+_MIN_REMARK_WORD_COUNT = 2
 
 
 @dataclass(frozen=True)
@@ -76,18 +79,27 @@ def _split_with_unknown_city(
     city_starts = find_city_starts(segment, localities)
     if not city_starts:
         # A known city may precede a partial state or a remark: "Columbus Ohi".
-        return splits + [
+        known_splits = [
             replace(splits[0], city=segment[:length])
             for length in reversed(range(1, len(segment)))
             if localities.has_city(join_words(segment[:length]))
         ]
+        has_remark = (
+            bool(known_splits)
+            and len(segment) - len(known_splits[0].city) >= _MIN_REMARK_WORD_COUNT
+            and not localities.complete_city(join_words(segment))
+        )
+        return known_splits if has_remark else splits + known_splits
     known_splits = _split_after_street(street, segment[city_starts[0] :])
     has_unit = any(is_bare_unit([token]) for token in segment[: city_starts[0]])
-    return known_splits if has_unit else [splits[0], *known_splits]
+    has_remark = city_starts[0] >= _MIN_REMARK_WORD_COUNT
+    return known_splits if has_unit or has_remark else [splits[0], *known_splits]
 
 
 def _split_after_street(tokens: list[Token], city: list[Token]) -> list[StreetAndCity]:
     """Text between the street and `city` is a unit, a building's name or more of the street."""
+    if city and tokens[-1].word in {"IN", "THE"} and has_street_name(tokens[:-1]):
+        return _split_after_street(tokens[:-1], city)
     whole_split = StreetAndCity(tokens, city)
     end_indexes = find_street_ends(tokens)
     unit_index = end_indexes[-1] if end_indexes else _find_unit_start(tokens)
@@ -129,7 +141,8 @@ def _split_segment(tokens: list[Token], localities: StateLocalities) -> list[Str
         return _split_after_street(tokens, []) + [
             split
             for split in partial_splits
-            if len(join_words(split.city)) >= _MIN_AMBIGUOUS_CITY_PREFIX_LENGTH
+            if ends_with_suffix(split.street)
+            or len(join_words(split.city)) >= _MIN_AMBIGUOUS_CITY_PREFIX_LENGTH
         ]
     if partial_splits:
         return partial_splits

@@ -3,7 +3,7 @@
 import re
 
 from addresses.parsing.tokens import Token
-from addresses.states import find_state_code
+from addresses.states import STATE_NAMES, find_state_code
 from addresses.vocabulary import (
     DIRECTIONALS,
     PRIMARY_SUFFIXES,
@@ -80,4 +80,9 @@ def _ends_street(tokens: list[Token], index: int) -> bool:
         return tokens[index - 1].word.isdigit() and not has_street_name(tokens[: index - 1])
     if token.has_digit:
         return accepts_route_number(preceding_tokens)
-    return bool(re.fullmatch(r"(.)\1?", token.word)) and requires_route_number(preceding_tokens)
+    # A lettered route: "County Rd MM", but not the start of "Washington Ave".
+    return (
+        bool(re.fullmatch(r"(.)\1?", token.word))
+        and requires_route_number(preceding_tokens)
+        and tokens[index - 1].abbreviation in _ROUTE_PREFIX_WORDS | STATE_NAMES.keys()
+    )

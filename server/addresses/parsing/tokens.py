@@ -26,7 +26,15 @@ _REWRITE_RULES = [
         (r"[\u00b7\u2022\u2028\u2029]", ","),
         (r"\u2044", "/"),
         (r"https?://\S+|\S+@\S+\.\S+", ","),
-        (r"(?<![\w-])(?:\+?1[ .-]?)?\(?\d{3}\)?[ .-]?\d{3}[.-]\d{4}\b", ","),  # Phone numbers
+        # Phone numbers
+        (r"(?<![\w-])(?:\+?1[ .-]?)?(?:\(?\d{3}[) .-]+\d{3}[ .-]|\d{6}[.-]?)\d{4}\b", ","),
+        # The labels of a form. Elsewhere, "City" ends a name.
+        (r"\b(?:CITY:(?=[^:]+\b(?:STATE|ZIP))|STATE:|(?:ZIP|POSTAL)(?: ?CODE)?(?=\W+\d))", ","),
+        # An entry code must reach neither the provider nor the unit.
+        (r"\b(?:(?:ACCESS|ALARM|DOOR|ENTRY|GATE|KEY|PASS) ?)?(?:CODE|PIN)(?: IS)?[ :#*]*\d+", ","),
+        (r"\b\d+\.\d{4,}\b", ","),  # Coordinates
+        (r"^\W*\d{1,3}[.)] +(?=\d+ )", ""),  # The index of a list item
+        (r"\b(?:C/O|ATTN)\b", ","),
         (r"(?<=\d)\.5\b", " 1/2"),
         (r"\b0+(?=[1-9]\d*(?:ST|ND|RD|TH)\b)", ""),  # 05th
         (r"(?<=\d) (?=TH\b)", ""),  # 5 th
@@ -34,7 +42,11 @@ _REWRITE_RULES = [
         (r"(?<=[A-Z]) & (?=[A-Z])", " and "),
         (r"(?<=[A-Z]{2})(?=\d{5}\b)", " "),  # OH43215
         (r"\b(APT|STE|SUITE|UNIT|BLDG|RM|FL|LOT|LT)-?(?=\d)", r"\1 "),  # Apt4
+        (r"\b(SR|SH|CR|FM|US|IH|HWY|RTE?)(?=\d)", r"\1 "),  # SR45
+        (r"\b([NS]?[EW]|[NS])(?=\d+(?:ST|ND|RD|TH)\b)", r"\1 "),  # W25th
         (r"\b(\d+)(?=[A-Z]{3})", r"\1 "),  # 100Main
+        # 100E Main, but not 100E N Main or 4E 100 Main
+        (r"^(\d+)([NS]?[EW]|[NS])\.?(?= (?![NSEW]\b|\d+\b)\w)", r"\1 \2"),
         (r"\b(\d+) ?([NSEW])\.? (\d+) ?([NSEW])\b", r"\1 \2 \3 \4"),  # 48S 400E
     ]
 ]

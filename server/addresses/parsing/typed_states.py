@@ -52,6 +52,22 @@ def remove_text_after_state(tokens: list[Token], localities: StateLocalities) ->
     return tokens
 
 
+def remove_partial_state(tokens: list[Token], localities: StateLocalities) -> list[Token]:
+    """Removes the start of the selected state's name after a city: "Miss" is not Mississippi."""
+    if find_city_starts(tokens, localities) or tokens[-1].typed_text in STATE_NAMES:
+        return tokens
+    state_name = STATE_NAMES[localities.state_code].upper()
+    for index in range(max(1, len(tokens) - MAX_STATE_WORD_COUNT), len(tokens)):
+        if not state_name.startswith(join_words(tokens[index:])):
+            continue
+        for city_index in find_city_starts(tokens[:index], localities):
+            # In Colorado, "Commerce C" may also begin a longer city.
+            begins_city = localities.has_postal_city_prefix(join_words(tokens[city_index:]))
+            if is_whole_street(tokens[:city_index]) and not begins_city:
+                return tokens[:index]
+    return tokens
+
+
 def find_address_ends(tokens: list[Token], localities: StateLocalities) -> list[int]:
     """Returns the indexes at which the street and city may end, the most likely first."""
     end_indexes = _rank_state_boundaries(tokens, localities)
@@ -118,12 +134,10 @@ def _estimate_state_likelihood(
     # "George Washington" may be a street without its suffix.
     if state_text not in STATE_NAMES and not follows_street:
         return _Likelihood.LIKELY if is_selected_state else _Likelihood.UNLIKELY
-    # "Co" may be the start of Columbus, and "Kansas" of Kansas City.
     if is_selected_state or first_token.typed_text in STATE_NAMES:
         return _Likelihood.CERTAIN
-    is_city_prefix = any(
-        city.startswith(state_text) for city in localities.complete_city(state_text)
-    )
+    # "Co" may be the start of Columbus, and "Kansas" of Kansas City.
+    is_city_prefix = localities.has_postal_city_prefix(state_text)
     return _Likelihood.UNLIKELY if is_city_prefix else _Likelihood.CERTAIN
 
 

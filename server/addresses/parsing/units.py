@@ -16,7 +16,7 @@ _FLOOR_DESIGNATORS = frozenset({"FL", "FLR", "FLOOR"})
 _AMBIGUOUS_DESIGNATORS = _FLOOR_DESIGNATORS | {
     *("BUILDING", "DEPARTMENT", "DOCK", "DOOR", "GATE", "HANGAR", "LEVEL", "LOT", "LT", "NO"),
     *("NUMBER", "OFC", "OFFICE", "PENTHOUSE", "PH", "SLIP", "SPACE", "SPC", "TRAILER", "TRLR"),
-    *("BLD", "CONDO", "MAILSTOP", "MC", "MSC", "TOWER", "WING"),
+    *("AP", "APPT", "SUIT", "BLD", "CONDO", "MAILSTOP", "MC", "MSC", "TOWER", "WING"),
 }
 _DESIGNATORS = _UNAMBIGUOUS_DESIGNATORS | _AMBIGUOUS_DESIGNATORS
 _STANDALONE_UNITS = frozenset(
@@ -36,6 +36,11 @@ def introduces_identifier(token: Token) -> bool:
     return token.word in _DESIGNATORS or token.word == "BOX"
 
 
+def begins_designator(word: str) -> bool:
+    designators = _UNAMBIGUOUS_DESIGNATORS | _FLOOR_DESIGNATORS
+    return any(designator.startswith(word) for designator in designators)
+
+
 def is_bare_unit(tokens: list[Token]) -> bool:
     """True for a unit without a designator, such as "4B", "106 D" or "Rear"."""
     return all(_is_identifier(token) or token.word in _STANDALONE_UNITS for token in tokens)
@@ -52,6 +57,8 @@ def extract_units(tokens: list[Token], *, has_street: bool) -> tuple[list[Token]
         unit_length = _measure_unit(tokens[index:])
         if unit_length and has_street and _continues_address(remaining_tokens, tokens[index:]):
             unit_length = 0
+        if unit_length and not has_street and _is_numbered_name(tokens[index], follows_unit):
+            unit_length = 0
         if box_length or unit_length:
             unit_tokens += tokens[index : index + unit_length]
         elif not _is_redundant_designator(remaining_tokens, tokens[index:]):
@@ -65,6 +72,11 @@ def extract_units(tokens: list[Token], *, has_street: bool) -> tuple[list[Token]
 def format_unit(tokens: list[Token]) -> str:
     words = [token.word if _is_acronym(token) else format_name(token.word) for token in tokens]
     return " ".join(words).replace("# ", "#")
+
+
+def _is_numbered_name(token: Token, follows_unit: bool) -> bool:
+    """Before the house number, the sign in "Store #512" or "Order #48213" starts no unit."""
+    return token.word == "#" and not (token.starts_segment or follows_unit)
 
 
 def _is_acronym(token: Token) -> bool:
@@ -100,6 +112,8 @@ def _measure_unit(tokens: list[Token]) -> int:
             identifier.has_digit
             or is_bare_unit([identifier])
             or len(identifier.word) == 2
+            # "Unit ABC", but not "Unit New York" or the start of "Ste Genevieve".
+            or (len(identifier.word) == 3 and designator.word != "STE" and next_token is None)
             or identifier.word in NUMBER_WORDS
         )
     else:
@@ -111,9 +125,11 @@ def _measure_unit(tokens: list[Token]) -> int:
         )
     if not is_unit:
         return 0
-    # "Apt 20 C", but not "Apt 20 N Canton".
+    # "Apt 20 C", but not "Apt 20 N Canton" or "Apt 4B C".
     has_letter = (
         next_token is not None
+        and identifier.word.isdigit()
+        and designator.word not in _FLOOR_DESIGNATORS
         and re.fullmatch(r"[A-Z]", next_token.word) is not None
         and (next_token.word not in DIRECTIONALS or _ends_segment(following_tokens))
     )

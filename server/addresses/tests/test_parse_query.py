@@ -22,6 +22,17 @@ def parse_address(query, state_code="OH"):
         "100 E Main St, Downtown, Columbus, Franklin County",
         "100 E Main St PO Box 12 Columbus",
         "100 E Main St 43215 Columbus",
+        "3) 100 E Main St Columbus",
+        "Store 512 100 E Main St Columbus",
+        "43215 100 E Main St Columbus",
+        "614 555 0100 100 E Main St Columbus",
+        "100 E Main St Columbus 6145550100",
+        "100E Main St Columbus",
+        "100 E Main St in Columbus",
+        "100 E Main St c/o Jane Doe Columbus",
+        "100 e main st columbus leave at front desk",
+        "100 E Main St Columbus zip code 43215",
+        "Address: 100 E Main St City: Columbus State: OH Zip: 43215",
     ],
 )
 def test_typed_and_pasted_variants_give_the_same_address(query):
@@ -34,6 +45,21 @@ def test_typed_and_pasted_variants_give_the_same_address(query):
 )
 def test_leading_business_name_is_removed(name):
     assert parse_address(f"{name} 100 Main St") == ("100", "MAIN ST", "")
+
+
+@pytest.mark.parametrize(
+    "query",
+    [
+        "3. 90 Elm St, Toledo",
+        "Store 512 90 Elm St, Toledo",
+        "Order #48213 - 90 Elm St, Toledo",
+        "90 Elm St Toledo gate code 4821",
+        "90 Elm St, Toledo, code: #4821",
+        "90 Elm St, Toledo (41.6528, -83.5379)",
+    ],
+)
+def test_unrelated_number_is_in_no_part_of_the_address(query):
+    assert parse_query(query, "OH") == parse_query("90 Elm St, Toledo", "OH")
 
 
 @pytest.mark.parametrize(
@@ -61,6 +87,9 @@ def test_house_number_forms(typed_number, expected_number):
         ("397 05th Ave", "5TH AVE"),
         ("48S 400E", "S 400 E"),
         ("100Main St", "MAIN ST"),
+        ("111NW 1st St", "NW 1ST ST"),
+        ("1979 w25th st", "W 25TH ST"),
+        ("2863 SR45", "SR 45"),
         ("100 Lewis & Clark Blvd", "LEWIS AND CLARK BLVD"),
         ("100 M L King, Jr. Dr", "M L KING JR DR"),
         ("412 First St., S.E.", "FIRST ST SE"),
@@ -76,6 +105,7 @@ def test_street_is_rewritten_for_the_provider(query, expected_street):
     [
         *("OH-161", "OH 161", "US-42", "US 42", "STATE ROUTE 13", "CO RD 45300", "M 59"),
         *("12 MILE RD", "W 12300 S", "BAY 25TH ST", "AVENUE A", "OFFICE PARK DR", "FRONT ST"),
+        *("I 49 S SERVICE RD", "29 PALMS HWY", "2700 N AVE", "PIN OAK DR"),
     ],
 )
 def test_street_that_resembles_a_zip_or_unit_is_kept(street):
@@ -96,12 +126,20 @@ def test_street_that_resembles_a_zip_or_unit_is_kept(street):
         ("100 Main St, Suite NE Toledo", "Suite NE"),
         ("100 Main St Bldg 2, Unit 20 C, Toledo", "Bldg 2 Unit 20 C"),
         ("Apt 4, 100 Main St, Toledo", "Apt 4"),
+        ("Bldg 2 #4, 100 Main St, Toledo", "Bldg 2 #4"),
+        ("100 Main St appt 4 Toledo", "Appt 4"),
+        ("100 Main St Apt Top, Toledo", "Apt Top"),
         ("100 Main St, Toledo, OH 43605 Apt4", "Apt 4"),
     ],
 )
 def test_unit_is_separated_from_the_address(query, expected_unit):
     assert parse_query(query, "OH")[0].unit_number == expected_unit
     assert parse_address(query) == ("100", "MAIN ST", "TOLEDO")
+
+
+@pytest.mark.parametrize("unit", ["Apt 4B", "Floor 2"])
+def test_first_letter_of_the_city_is_not_part_of_the_unit(unit):
+    assert parse_query(f"100 Main St {unit} T", "OH")[0].unit_number == unit
 
 
 @pytest.mark.parametrize(

@@ -56,6 +56,16 @@ def test_pinned_match_is_marked_and_listed_once(request_search, provider, pinned
     assert [result["hasCommunityPin"] for result in results] == [True]
 
 
+def test_completion_that_the_provider_matches_loosely_is_exact(
+    request_search, provider, pinned_address
+):
+    provider.matches = [AddressMatchFactory()]
+
+    results = request_search("100 E Mai").json()["results"]
+
+    assert [result["isExactMatch"] for result in results] == [True]
+
+
 def test_completion_count_is_limited(request_search):
     for index in range(MAX_COMPLETION_COUNT + 1):
         AddressFactory(

@@ -31,7 +31,16 @@ def test_request_has_the_selected_state_and_no_unit_or_other_state(request_searc
         ("313-317 Elm St", ["313-317 ELM ST, OH", "313 ELM ST, OH"]),
         ("112-10 Elm St", ["112-10 ELM ST, OH"]),
         ("1 Elm Str", ["1 ELM STR, OH", "1 ELM ST, OH"]),
-        ("1 Elm St, Lima Ohi", ["1 ELM ST, LIMA OHI, OH", "1 ELM ST, LIMA, OH", "1 ELM ST, OH"]),
+        ("1 W 22 St", ["1 W 22 ST, OH", "1 W 22ND ST, OH"]),
+        ("1 W 112", ["1 W 112, OH", "1 W 112TH, OH"]),
+        ("1 W 400 S", ["1 W 400 S, OH"]),
+        ("1 B Elm St", ["1 B ELM ST, OH", "1 ELM ST, OH"]),
+        ("1 B Street", ["1 B STREET, OH"]),
+        ("1 Washington A", ["1 WASHINGTON A, OH", "1 WASHINGTON AVE, OH"]),
+        ("1 Elm Squa", ["1 ELM SQUA, OH", "1 ELM SQ, OH"]),
+        ("1 Elm Sq C", ["1 ELM SQ C, OH", "1 ELM SQ, OH"]),
+        ("1 Elm St, Lima Ohi", ["1 ELM ST, LIMA, OH", "1 ELM ST, OH"]),
+        ("1 Elm St, Lima Te", ["1 ELM ST, LIMA TE, OH", "1 ELM ST, LIMA, OH", "1 ELM ST, OH"]),
         ("1 Elm St Larue", ["1 ELM ST, LARUE, OH", "1 ELM ST, LA RUE, OH", "1 ELM ST, OH"]),
         ("1 Elm Ct", ["1 ELM CT, OH"]),
     ],
@@ -54,6 +63,23 @@ def test_prefix_of_at_most_two_cities_is_expanded(
     request_search(f"100 Main St {partial_city}")
 
     assert provider.requested_addresses == [f"100 MAIN ST, {city}, OH" for city in expected_cities]
+
+
+def test_prefix_that_is_also_an_alias_reaches_the_city_that_it_begins(request_search, provider):
+    request_search("233 S Wacker Dr Chi", "IL")
+
+    assert "233 S WACKER DR, CHICAGO, IL" in provider.requested_addresses
+
+
+def test_loose_match_does_not_hide_the_next_interpretation(request_search, provider):
+    provider.matches_by_address = {
+        "100 MAIN ST, PARIS, OH": [AddressMatchFactory(city="PARMA", postcode="44129")],
+        "100 MAIN, ST PARIS, OH": [AddressMatchFactory(city="SAINT PARIS", postcode="43072")],
+    }
+
+    results = request_search("100 Main St Paris").json()["results"]
+
+    assert (results[0]["city"], results[0]["isExactMatch"]) == ("Saint Paris", True)
 
 
 def test_prefix_of_many_cities_reaches_the_largest_past_the_cap(request_search, provider):

@@ -68,7 +68,14 @@ def test_typed_city_or_zip_ranks_first(request_search, provider, locality):
         ("100 OH-161", "STATE RTE 161", True),
         ("100 Main St Columbus 43201", "MAIN ST", True),
         ("100 Main St", "W MAIN ST", True),
-        ("100 Main St Columbus", "W MAIN ST", False),
+        ("100 Main St Columbus", "W MAIN ST", True),
+        ("100 Pennsylvania NW", "PENNSYLVANIA AVE NW", True),
+        ("100 Interstate 70", "I- 70", True),
+        ("100 Main St, Sui", "MAIN ST", True),
+        ("100 Main St Southw", "MAIN ST SW", True),
+        ("100 E Main St Columbus", "W MAIN ST", False),
+        ("100 Pine St NE", "PINE ST NW", False),
+        ("100 Avenue Columbus", "NORTH AVE", False),
         ("100 E Broadway", "BROADWAY", False),
         ("100 Norflok St", "NORFOLK ST", False),
         ("100 Oak Ct", "OAK ST", False),
@@ -81,6 +88,46 @@ def test_is_exact_match(request_search, provider, query, matched_street, is_exac
     provider.matches = [AddressMatchFactory(street=matched_street)]
 
     assert list_values(request_search(query), "isExactMatch") == [is_exact_match]
+
+
+def test_added_directional_is_similar_beside_the_street_as_typed(request_search, provider):
+    provider.matches = [AddressMatchFactory(street=street) for street in ["E MAIN ST", "MAIN ST"]]
+
+    response = request_search("100 Main St Columbus")
+
+    assert list_values(response, "addressLine") == ["100 Main St", "100 E Main St"]
+    assert list_values(response, "isExactMatch") == [True, False]
+
+
+@pytest.mark.parametrize(("city", "is_exact_match"), [("NYC", True), ("Queens", False)])
+def test_alias_of_the_matched_city_is_exact(request_search, provider, city, is_exact_match):
+    provider.matches = [
+        AddressMatchFactory(street="5TH AVE", city="NEW YORK", state_code="NY", postcode="10118")
+    ]
+
+    response = request_search(f"100 5th Ave {city}", "NY")
+
+    assert list_values(response, "isExactMatch") == [is_exact_match]
+
+
+@pytest.mark.parametrize(
+    ("query", "matched_number", "expected_unit"),
+    [
+        ("100B Main St", "100", "B"),
+        ("100 1/2 Main St Apt 4", "100", "1/2 Apt 4"),
+        ("100 B Main St", "100", "B"),
+        ("100B Main St", "100B", None),
+        ("100-104 Main St", "100", None),
+    ],
+)
+def test_suffix_that_the_matched_number_lacks_becomes_the_unit(
+    request_search, provider, query, matched_number, expected_unit
+):
+    provider.matches = [AddressMatchFactory(house_number=matched_number)]
+
+    body = request_search(query).json()
+
+    assert (len(body["results"]), body["unitNumber"]) == (1, expected_unit)
 
 
 @pytest.mark.parametrize(

@@ -54,6 +54,7 @@ def test_every_state_is_removed_after_a_city():
         ("1 S Sandusky St Delaware", "OH", "S SANDUSKY ST", "DELAWARE"),
         ("5330 Seaman Rd, Oregon, Ohio", "OH", "SEAMAN RD", "OREGON"),
         ("414 E 12th St Kansas City", "MO", "E 12TH ST", "KANSAS CITY"),
+        ("414 E 12th St Kansas City Miss", "MO", "E 12TH ST", "KANSAS CITY"),
         ("414 E 12th St Kansas", "MO", "E 12TH ST", "KANSAS"),
         ("1600 Pennsylvania Ave NW washington dc", "DC", "PENNSYLVANIA AVE NW", "WASHINGTON"),
         ("100 Main St Port Washington", "WI", "MAIN ST", "PORT WASHINGTON"),
