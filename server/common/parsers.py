@@ -11,6 +11,7 @@ from rest_framework.parsers import BaseParser
 from common.errors import ApiError, ErrorCode
 
 DEFAULT_MAX_BODY_SIZE_BYTES = 4096
+CONTAINER_TYPES = (dict, list)
 MAX_NESTING_DEPTH = 32
 NESTING_MESSAGE = f"The request body is nested deeper than {MAX_NESTING_DEPTH} levels."
 
@@ -40,7 +41,7 @@ class BoundedJSONParser(BaseParser):
         if len(body) > max_size_bytes:
             message = f"The request body exceeds {max_size_bytes} bytes."
             raise ApiError(413, ErrorCode.PAYLOAD_TOO_LARGE, message)
-        if any(islice(TOKEN_PATTERN.finditer(body), MAX_TOKEN_COUNT, None)):
+        if _exceeds_max_token_count(body):
             message = f"The request body has more than {MAX_TOKEN_COUNT} keys and values."
             raise ApiError(413, ErrorCode.PAYLOAD_TOO_LARGE, message)
 
@@ -59,6 +60,13 @@ class BoundedJSONParser(BaseParser):
         return document
 
 
+def _exceeds_max_token_count(body: bytes) -> bool:
+    # Each token but the first follows one of these bytes, which are faster to count.
+    if sum(map(body.count, b"[{,:")) < MAX_TOKEN_COUNT:
+        return False
+    return any(islice(TOKEN_PATTERN.finditer(body), MAX_TOKEN_COUNT, None))
+
+
 def _parse_finite_float(literal: str) -> float:
     number = float(literal)
     if not math.isfinite(number):
@@ -67,9 +75,11 @@ def _parse_finite_float(literal: str) -> float:
 
 
 def _exceeds_max_depth(value: object, depth: int = 1) -> bool:
-    if not isinstance(value, dict | list):
+    if not isinstance(value, CONTAINER_TYPES):
         return False
     children = value.values() if isinstance(value, dict) else value
     return depth > MAX_NESTING_DEPTH or any(
-        _exceeds_max_depth(child, depth + 1) for child in children
+        _exceeds_max_depth(child, depth + 1)
+        for child in children
+        if isinstance(child, CONTAINER_TYPES)
     )
