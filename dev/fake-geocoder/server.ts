@@ -1,13 +1,8 @@
-import {once} from 'node:events';
-import type {AddressInfo} from 'node:net';
-import {promisify} from 'node:util';
-
-import {serve} from '@hono/node-server';
 import {Hono} from 'hono';
 
+import {serveHonoApp} from '../serveHttp';
 import {matchAddresses, type SampleAddress} from './matchAddresses';
 
-const HOSTNAME = '127.0.0.1';
 const MAX_ADDRESS_LENGTH = 100;
 const STREET_PATTERN =
   /^(?:(?<preDirection>[NS][EW]?|[EW]) )?(?<streetName>.+?)(?: (?<suffixType>AVE|BLVD|CIR|DR|RD|SQ|ST|TRL|WAY))?(?: (?<suffixDirection>[NS][EW]?|[EW]))?$/;
@@ -68,10 +63,6 @@ const app = new Hono().get('/geocoder/locations/onelineaddress', context => {
 export async function startFakeGeocoder(
   port: number,
 ): Promise<{url: string; close(): Promise<void>}> {
-  const server = serve({fetch: app.fetch, hostname: HOSTNAME, port});
-  await once(server, 'listening');
-  return {
-    url: `http://${HOSTNAME}:${(server.address() as AddressInfo).port}/geocoder`,
-    close: promisify(server.close.bind(server)),
-  };
+  const {url, close} = await serveHonoApp(app, port);
+  return {url: `${url}/geocoder`, close};
 }
