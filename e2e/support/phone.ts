@@ -125,15 +125,18 @@ export class Phone {
     });
   }
 
-  /** Drags the topmost map from its center by an offset in dp. */
+  /** Drags the topmost map by an offset in dp. */
   async dragMap(offset: {x: number; y: number}): Promise<void> {
     const canvas = this.page.getByTestId('map-canvas').last();
-    await canvas.hover();
-    const {x, y, width, height} = (await canvas.boundingBox())!;
+    const {width, height} = (await canvas.boundingBox())!;
+    // Left of the center, where the pin would take the drag.
+    const position = {x: width / 4, y: height / 2};
+    await canvas.hover({position});
+    const {x, y} = (await canvas.boundingBox())!;
     await this.page.mouse.down();
     await this.page.mouse.move(
-      x + width / 2 + offset.x,
-      y + height / 2 + offset.y,
+      x + position.x + offset.x,
+      y + position.y + offset.y,
       {steps: 5},
     );
     await this.page.mouse.up();

@@ -15,7 +15,7 @@ export function AddPlaceCard({
     <ListRow
       icon={MapPinPlus}
       title="Add it myself"
-      subtitle="For a building that is not listed"
+      subtitle="For an unlisted building"
       onPress={() =>
         navigation.navigate('AddPlace', {
           stateCode,
