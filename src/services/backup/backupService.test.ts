@@ -97,26 +97,32 @@ it.each([
   },
 );
 
-it.each([
-  {placeCount: 20_001, nameLength: 1, reason: 'tooManyPlaces'},
-  {placeCount: 32, nameLength: 1024 * 1024, reason: 'snapshotTooLarge'},
-])(
-  'refuses with $reason before uploading',
-  async ({placeCount, nameLength, reason}) => {
-    const {context, api} = await createBackupContext({places: []});
-    await context.database.execute(
-      `WITH RECURSIVE sequence (number) AS (SELECT 1 UNION ALL SELECT number + 1 FROM sequence LIMIT ?)
-    INSERT INTO savedPlaces (id, customName, addressLine, city, stateCode, addressLat, addressLon,
-      favorite, createdAt, updatedAt, nameSortKey, searchText)
-    SELECT number, printf('%.*c', ?, 'x'), '', '', 'OH', 0, 0, 0, '', '', '', '' FROM sequence`,
-      [placeCount, nameLength],
-    );
+it('refuses more than 20,000 places without a request', async () => {
+  const {context, api} = await createBackupContext({
+    places: Array(20_001).fill({}),
+  });
 
-    await expect(runBackup(context)).rejects.toMatchObject({reason});
+  await expect(runBackup(context)).rejects.toMatchObject({
+    reason: 'tooManyPlaces',
+  });
 
-    expect(listUploads(api)).toHaveLength(0);
-  },
-);
+  expect(api.history).toHaveLength(0);
+});
+
+it('refuses more than 32 MB before uploading', async () => {
+  const {context, api} = await createBackupContext({
+    places: buildNumberedPlaces(32),
+  });
+  await context.database.execute(
+    "UPDATE privateNotes SET text = printf('%.*c', 1024 * 1024, 'x')",
+  );
+
+  await expect(runBackup(context)).rejects.toMatchObject({
+    reason: 'snapshotTooLarge',
+  });
+
+  expect(listUploads(api)).toHaveLength(0);
+});
 
 describe('when the newest snapshot is from another installation', () => {
   async function createHeldContext() {
