@@ -30,7 +30,7 @@ export function NoteCard({note, onEdit}: NoteCardProps): ReactElement {
   }
   return (
     <View className="gap-1.5 rounded-card bg-surfaceMuted px-4 py-3.5">
-      <View className="z-10 flex-row items-center gap-1.5">
+      <View className="flex-row items-center gap-1.5 pr-14">
         <AppIcon icon={Lock} color="textSecondary" size={14} />
         <View className="flex-1 flex-row flex-wrap gap-x-2">
           <AppText variant="label" color="textSecondary">
@@ -40,13 +40,16 @@ export function NoteCard({note, onEdit}: NoteCardProps): ReactElement {
             variant="caption"
             color="textSecondary">{`Edited ${formatDate(note.updatedAt)}`}</AppText>
         </View>
+      </View>
+      <AppText selectable>{note.text}</AppText>
+      {/* Last, so that the note does not cover a part of its touch target. */}
+      <View className="absolute right-1 top-0 px-3 py-3.5">
         <TextAction
           label="Edit"
           accessibilityLabel="Edit note"
           onPress={onEdit}
         />
       </View>
-      <AppText selectable>{note.text}</AppText>
     </View>
   );
 }

@@ -2,7 +2,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Star from 'lucide-react-native/icons/star';
 import UserPen from 'lucide-react-native/icons/user-pen';
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '@/components/AppText';
 import {IconButton} from '@/components/IconButton';
@@ -39,7 +39,7 @@ export function PlaceHeading({
   return (
     <View className="gap-1.5">
       <View className="gap-0.5">
-        <View className="z-10 -my-2.5 -mr-3 flex-row items-start">
+        <View className="-my-2.5 -mr-3 flex-row items-start">
           <AppText
             role="heading"
             variant={
@@ -64,7 +64,7 @@ export function PlaceHeading({
             onPress={onToggleFavorite}
           />
         </View>
-        <AppText variant="caption" color="textSecondary">
+        <AppText variant="caption" color="textSecondary" style={styles.address}>
           {name === formatStreetLine(address)
             ? formatLocality(address)
             : formatFullAddress(address)}
@@ -75,3 +75,6 @@ export function PlaceHeading({
     </View>
   );
 }
+
+// The address line overlaps the lower edge of both buttons' touch targets.
+const styles = StyleSheet.create({address: {pointerEvents: 'none'}});
