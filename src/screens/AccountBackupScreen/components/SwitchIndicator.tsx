@@ -10,14 +10,11 @@ const THUMB_TRAVEL_DP = 20;
 /** The look of a switch. The enclosing row is the control, so its whole width is the target. */
 export function SwitchIndicator({isOn}: {isOn: boolean}): ReactElement {
   const offsetDp = isOn ? THUMB_TRAVEL_DP : 0;
-  const thumbStyle = useAnimatedStyle(
-    () => ({
-      transform: [
-        {translateX: withTiming(offsetDp, {duration: MOTION_DURATION_MS})},
-      ],
-    }),
-    [offsetDp],
-  );
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [
+      {translateX: withTiming(offsetDp, {duration: MOTION_DURATION_MS})},
+    ],
+  }));
   return (
     <View
       aria-hidden
