@@ -22,8 +22,20 @@ export interface PlaceList {
 }
 
 // Each page reads one extra row, which shows whether another page follows.
-function flattenPages({pages}: {pages: PlaceSummary[][]}): PlaceSummary[] {
-  return pages.flatMap(page => page.slice(0, PAGE_SIZE));
+function hasExtraRow(page: PlaceSummary[]): boolean {
+  return page.length > PAGE_SIZE;
+}
+
+// The query's own `hasNextPage` is false while it shows the previous list.
+function joinPages({
+  pages,
+}: {
+  pages: PlaceSummary[][];
+}): Pick<PlaceList, 'places' | 'hasNextPage'> {
+  return {
+    places: pages.flatMap(page => page.slice(0, PAGE_SIZE)),
+    hasNextPage: pages.every(hasExtraRow),
+  };
 }
 
 function usePlaceList(
@@ -36,14 +48,14 @@ function usePlaceList(
       readPage({offset: pageParam, limit: PAGE_SIZE + 1}),
     initialPageParam: 0,
     getNextPageParam: (lastPage, _, lastOffset) =>
-      lastPage.length > PAGE_SIZE ? lastOffset + PAGE_SIZE : null,
-    select: flattenPages,
+      hasExtraRow(lastPage) ? lastOffset + PAGE_SIZE : null,
+    select: joinPages,
     placeholderData: keepPreviousData,
     gcTime: 0,
   });
   return {
-    places: query.data,
-    hasNextPage: query.hasNextPage,
+    places: query.data?.places,
+    hasNextPage: query.data?.hasNextPage ?? false,
     hasReadFailed: query.isError,
     // Canceling a refetch would leave the earlier pages outdated.
     loadNextPage: () => query.fetchNextPage({cancelRefetch: false}),
