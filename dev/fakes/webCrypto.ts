@@ -7,8 +7,8 @@ export const webCrypto: CryptoAdapter = {
   subtle: crypto.subtle,
   generateRandomBytes: byteCount =>
     crypto.getRandomValues(new Uint8Array(byteCount)),
-  encodeUtf8: text => new Uint8Array(Buffer.from(text, 'utf8')),
-  decodeUtf8: bytes => Buffer.from(bytes).toString('utf8'),
+  encodeUtf8: text => new TextEncoder().encode(text),
+  decodeUtf8: bytes => new TextDecoder().decode(bytes),
   encodeBase64: bytes => Buffer.from(bytes).toString('base64'),
   decodeBase64: text => new Uint8Array(Buffer.from(text, 'base64')),
 };
