@@ -9,6 +9,7 @@ import {REPOSITORY_DIRECTORY} from '../../dev/stack/directories';
 
 const OUTPUT_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'screenshots');
 const COLOR_SCHEMES = ['light', 'dark'] as const;
+const OPEN_SHEET_SELECTOR = '[aria-modal="true"]';
 const DOM_IDLE_DURATION_MS = 150;
 // A skeleton or a spinner animates indefinitely.
 const DOM_IDLE_TIMEOUT_MS = 1500;
@@ -54,7 +55,10 @@ async function scanAccessibility(page: Page, sceneName: string): Promise<void> {
     // The retry covers an element that fades during the scan and so has low contrast.
     await expect(async () => {
       await waitUntilDomIdle(page);
+      // The screen behind a sheet is inactive, and its backdrop dims it on purpose.
+      const isSheetOpen = (await page.locator(OPEN_SHEET_SELECTOR).count()) > 0;
       const {violations} = await new AxeBuilder({page})
+        .include(isSheetOpen ? OPEN_SHEET_SELECTOR : 'html')
         .setLegacyMode()
         .disableRules(INAPPLICABLE_AXE_RULES)
         .analyze();
