@@ -81,16 +81,12 @@ export function usePinMotion({
   }, [dragX, dragY]);
 
   return {
-    dragStyle: useAnimatedStyle(
-      () => ({
-        transform: [{translateX: dragX.get()}, {translateY: dragY.get()}],
-      }),
-      [dragX, dragY],
-    ),
-    liftStyle: useAnimatedStyle(
-      () => ({transform: [{translateY: -liftHeight.get()}]}),
-      [liftHeight],
-    ),
+    dragStyle: useAnimatedStyle(() => ({
+      transform: [{translateX: dragX.get()}, {translateY: dragY.get()}],
+    })),
+    liftStyle: useAnimatedStyle(() => ({
+      transform: [{translateY: -liftHeight.get()}],
+    })),
     dragHandlers: panResponder.panHandlers,
   };
 }

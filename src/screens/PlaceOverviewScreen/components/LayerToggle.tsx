@@ -28,10 +28,9 @@ export function LayerToggle({
 }: LayerToggleProps): ReactElement {
   const targetLeftPercent = selectedLayer === 'personal' ? 0 : 50;
   const leftPercent = useSharedValue(targetLeftPercent);
-  const indicatorStyle = useAnimatedStyle(
-    () => ({left: `${leftPercent.get()}%`}),
-    [leftPercent],
-  );
+  const indicatorStyle = useAnimatedStyle(() => ({
+    left: `${leftPercent.get()}%`,
+  }));
 
   useEffect(() => {
     leftPercent.set(
