@@ -1,6 +1,4 @@
 from django.http import HttpResponse
-from django.utils.decorators import method_decorator
-from django.views.decorators.cache import never_cache
 from drf_spectacular.types import OpenApiTypes
 from drf_spectacular.utils import OpenApiParameter, extend_schema
 from rest_framework.generics import get_object_or_404
@@ -20,8 +18,6 @@ from common.openapi import describe_errors
 from common.serializers import validate_body
 
 
-# A phone's HTTP cache would otherwise keep private notes after sign-out.
-@method_decorator(never_cache, name="dispatch")
 class SnapshotViewSet(ViewSet):
     lookup_field = "id"
     # deploy/nginx/doormark.conf has the same limit.

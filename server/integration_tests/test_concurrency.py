@@ -1,7 +1,10 @@
 import json
 from concurrent.futures import ThreadPoolExecutor
+from contextlib import ExitStack
 from functools import partial
 from itertools import chain
+
+import pytest
 
 from common.tests.concurrency import run_concurrently
 from common.tests.responses import count_statuses
@@ -18,13 +21,20 @@ def test_two_processes_share_a_rate_limit_exactly(api_processes):
     assert count_statuses(responses) == {202: 20, 429: 20}
 
 
-def test_socket_receives_a_change_from_another_process(api_processes, direct_client):
+@pytest.mark.parametrize("socket_count", [1, 200])
+def test_sockets_receive_a_change_from_another_process(api_processes, direct_client, socket_count):
     place_key = direct_client.create_place_key()
+    other_client = create_direct_client(api_processes[1])
 
-    with create_direct_client(api_processes[1]).open_live_socket(place_key) as live_socket:
+    with ExitStack() as exit_stack:
+        live_sockets = run_concurrently(
+            [lambda: exit_stack.enter_context(other_client.open_live_socket(place_key))]
+            * socket_count
+        )
         direct_client.contribute_pin(place_key).raise_for_status()
+        messages = [json.loads(live_socket.recv(TIMEOUT_SECONDS)) for live_socket in live_sockets]
 
-        assert json.loads(live_socket.recv(TIMEOUT_SECONDS)) == {"placeKey": place_key}
+    assert messages == [{"placeKey": place_key}] * socket_count
 
 
 def test_200_concurrent_clients_all_succeed(stack, api_processes):

@@ -4,6 +4,7 @@ from contextlib import ExitStack
 from http.client import HTTPSConnection
 
 import pytest
+from websockets import InvalidStatus
 
 from common.tests.responses import get_error
 from integration_tests.clients import (
@@ -42,6 +43,15 @@ def test_upgrades_the_live_socket(proxy_client):
         proxy_client.contribute_pin(place_key).raise_for_status()
 
         assert json.loads(live_socket.recv(TIMEOUT_SECONDS)) == {"placeKey": place_key}
+
+
+def test_refuses_more_than_100_sockets_from_one_client(proxy_client):
+    with ExitStack() as exit_stack:
+        for _ in range(100):
+            exit_stack.enter_context(proxy_client.open_live_socket("unknown"))
+
+        with pytest.raises(InvalidStatus, match="503"):
+            exit_stack.enter_context(proxy_client.open_live_socket("unknown"))
 
 
 def test_refuses_a_ninth_concurrent_upload_from_one_client(nginx, proxy_client):
