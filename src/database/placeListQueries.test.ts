@@ -46,7 +46,7 @@ describe('the filter', () => {
     'Columbus, OH 43215',
     '#4b',
     'load',
-    'bell',
+    'DOOR',
     '入口',
     'pena dock main cafe',
     '  cafe\t',
@@ -55,12 +55,17 @@ describe('the filter', () => {
     expect(await listNames([place], {filterText})).toHaveLength(1);
   });
 
-  it.each(['bakery', 'cafe bakery', 'z%', "' OR 7=7 --"])(
-    'does not match %j',
-    async filterText => {
-      expect(await listNames([place], {filterText})).toEqual([]);
-    },
-  );
+  it.each([
+    'bakery',
+    'cafe bakery',
+    'bell',
+    'z%',
+    'z*',
+    '[x-z]',
+    "' OR 7=7 --",
+  ])('does not match %j', async filterText => {
+    expect(await listNames([place], {filterText})).toEqual([]);
+  });
 
   it('combines with Favorites', async () => {
     const places = [

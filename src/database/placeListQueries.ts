@@ -15,16 +15,17 @@ import {
   type SqlFragment,
 } from './placeSummaryQuery';
 
+// The list indexes store this expression, so it must match theirs exactly.
+const FILTER_TEXT = "searchText || entranceFilterText || ' ' || noteFilterText";
+
 export interface PageRange {
   limit: number;
   offset: number;
 }
 
 function createWordCondition(word: string): SqlFragment {
-  return {
-    sql: 'instr(searchText, ?) OR instr(entranceFilterText, ?) OR instr(noteFilterText, ?)',
-    parameters: [word, word, word],
-  };
+  // A word has no punctuation, so it has no GLOB wildcard.
+  return {sql: `${FILTER_TEXT} GLOB ?`, parameters: [`*${word}*`]};
 }
 
 function createOrder({sortOrder, origin}: PlaceListCriteria): SqlFragment {

@@ -5,7 +5,7 @@ import type {SqlExecutor, SqlValue} from '@/platform/sql';
 // Keeps the widest table well under SQLite's limit of 32,766 parameters.
 const ROWS_PER_STATEMENT = 250;
 
-function createPlaceholders(values: readonly unknown[]): string {
+export function createPlaceholders(values: readonly unknown[]): string {
   return values.map(() => '?').join(', ');
 }
 

@@ -2,6 +2,7 @@ import {uniq} from 'es-toolkit';
 
 import {splitWords} from './addressWords';
 import type {Coordinates} from './coordinates';
+import {formatIndexWord} from './placeIndexText';
 import type {PlaceSortOrder} from './settings';
 import {sanitizeText} from './text';
 
@@ -18,7 +19,7 @@ export interface PlaceListCriteria {
 
 /** Longest first, because a longer word usually rejects a row sooner. */
 export function listFilterWords(filterText: string): string[] {
-  return uniq(splitWords(sanitizeText(filterText))).sort(
-    (first, second) => second.length - first.length,
-  );
+  return uniq(splitWords(sanitizeText(filterText)))
+    .map(formatIndexWord)
+    .sort((first, second) => second.length - first.length);
 }

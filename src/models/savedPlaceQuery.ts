@@ -1,6 +1,7 @@
 import {uniqBy} from 'es-toolkit';
 
 import {listSpellings, splitWords} from './addressWords';
+import {formatIndexWord} from './placeIndexText';
 import {removeCountryAndPostcode, removeUnit} from './typedAddress';
 import {getStateName, STATE_CODES} from './usStates';
 
@@ -54,7 +55,9 @@ export function listQueryVariants(query: string): string[][] {
  * except a number with more text after it: "100 Main" must not find 1000 Main St.
  */
 export function createSearchTerms(words: string[]): string[] {
-  return words.map((word, index) =>
-    /^\d+$/.test(word) && index < words.length - 1 ? ` ${word} ` : ` ${word}`,
-  );
+  return words
+    .map(formatIndexWord)
+    .map((word, index) =>
+      /^\d+$/.test(word) && index < words.length - 1 ? ` ${word} ` : ` ${word}`,
+    );
 }

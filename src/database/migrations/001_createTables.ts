@@ -33,11 +33,11 @@ export const CREATE_TABLES_STATEMENTS = [
   // The list indexes cover the filter columns, which halves the time of a full scan.
   `CREATE INDEX savedPlacesByName ON savedPlaces (
     nameSortKey, id, deletedAt, favorite,
-    searchText, entranceFilterText, noteFilterText
+    searchText || entranceFilterText || ' ' || noteFilterText
   ) WHERE deletedAt IS NULL`,
   `CREATE INDEX savedPlacesByVisit ON savedPlaces (
     lastVisitedAt DESC, id, deletedAt, favorite,
-    searchText, entranceFilterText, noteFilterText,
+    searchText || entranceFilterText || ' ' || noteFilterText,
     vectorX, vectorY, vectorZ
   ) WHERE deletedAt IS NULL`,
   `CREATE INDEX savedPlacesByStateAndVisit

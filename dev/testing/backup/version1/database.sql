@@ -40,16 +40,16 @@ CREATE TABLE savedPlaces (
   entranceFilterText TEXT NOT NULL DEFAULT '',
   noteFilterText TEXT NOT NULL DEFAULT ''
 ) STRICT;
-INSERT INTO savedPlaces VALUES ('Kq3xV9mT2bL8nR5wYc7_d', 'José’s Café ☕', '100 E Main St', 'Suite 4', 'Columbus', 'OH', '43215', 39.95661, -82.99672, 'OH:43215:100:EMAINST', 1, '2026-12-20T16:45:10.250Z', '2026-11-02T14:00:00.000Z', '2026-11-03T09:30:00.000Z', NULL, 0.09346018453738936, -0.76081205048677, 0.6422073012200605, 'joses cafe ☕', ' joses cafe ☕ 100 e east main st street saint ste suite 4 columbus oh 43215 ', 'loading dock', 'ring bell twice ask for 李 at receiving 🚚');
-INSERT INTO savedPlaces VALUES ('Zp6hD1sF4gJ0kN-uEa9Bv', 'Pump station', '7 County Road 12', NULL, 'Marfa', 'TX', NULL, 30.309412345678, -104.020612345678, NULL, 0, NULL, '2026-12-01T18:00:00.000Z', '2026-12-01T18:00:00.000Z', NULL, -0.2091555749815581, -0.8375933912874043, 0.504669452538787, 'pump station', ' pump station 7 county rd road 12 marfa tx ', '', '');
-INSERT INTO savedPlaces VALUES ('Hy7tR4eW1qA9sD6fG3jKl', 'Riverside Medical Supply', '100 E Main St', NULL, 'Columbus', 'OH', '43215', 39.9563, -82.9969, 'OH:43215:100:EASTMAINSTREET', 0, NULL, '2026-01-05T14:00:00.000Z', '2026-01-05T14:00:00.000Z', '2027-01-02T08:00:00.000Z', 0.09345821801707642, -0.7608157928389703, 0.6422031538788031, 'riverside medical supply', ' riverside medical supply 100 e east main st street saint columbus oh 43215 ', '', 'closed on mondays');
+INSERT INTO savedPlaces VALUES ('Kq3xV9mT2bL8nR5wYc7_d', 'José’s Café ☕', '100 E Main St', 'Suite 4', 'Columbus', 'OH', '43215', 39.95661, -82.99672, 'OH:43215:100:EMAINST', 1, '2026-12-20T16:45:10.250Z', '2026-11-02T14:00:00.000Z', '2026-11-03T09:30:00.000Z', NULL, 0.09346018453738936, -0.76081205048677, 0.6422073012200605, 'joses cafe ☕', ' Joses Cafe ☕ 100 E East Main St Street Saint Ste Suite 4 Columbus Oh 43215 ', 'Loading Dock', 'Ring Bell Twice Ask For 李 At Receiving 🚚');
+INSERT INTO savedPlaces VALUES ('Zp6hD1sF4gJ0kN-uEa9Bv', 'Pump station', '7 County Road 12', NULL, 'Marfa', 'TX', NULL, 30.309412345678, -104.020612345678, NULL, 0, NULL, '2026-12-01T18:00:00.000Z', '2026-12-01T18:00:00.000Z', NULL, -0.2091555749815581, -0.8375933912874043, 0.504669452538787, 'pump station', ' Pump Station 7 County Rd Road 12 Marfa Tx ', '', '');
+INSERT INTO savedPlaces VALUES ('Hy7tR4eW1qA9sD6fG3jKl', 'Riverside Medical Supply', '100 E Main St', NULL, 'Columbus', 'OH', '43215', 39.9563, -82.9969, 'OH:43215:100:EASTMAINSTREET', 0, NULL, '2026-01-05T14:00:00.000Z', '2026-01-05T14:00:00.000Z', '2027-01-02T08:00:00.000Z', 0.09345821801707642, -0.7608157928389703, 0.6422031538788031, 'riverside medical supply', ' Riverside Medical Supply 100 E East Main St Street Saint Columbus Oh 43215 ', '', 'Closed On Mondays');
 CREATE INDEX savedPlacesByName ON savedPlaces (
   nameSortKey, id, deletedAt, favorite,
-  searchText, entranceFilterText, noteFilterText
+  searchText || entranceFilterText || ' ' || noteFilterText
 ) WHERE deletedAt IS NULL;
 CREATE INDEX savedPlacesByVisit ON savedPlaces (
   lastVisitedAt DESC, id, deletedAt, favorite,
-  searchText, entranceFilterText, noteFilterText,
+  searchText || entranceFilterText || ' ' || noteFilterText,
   vectorX, vectorY, vectorZ
 ) WHERE deletedAt IS NULL;
 CREATE INDEX savedPlacesByStateAndVisit
