@@ -19,7 +19,7 @@ export function PinPositionRow({
 }: PinPositionRowProps): ReactElement {
   const navigation = useNavigation();
   return (
-    <View className="flex-row flex-wrap justify-between gap-3 py-1">
+    <View className="flex-row flex-wrap justify-between gap-3 pt-0.5">
       <AppText variant="caption">{formatCoordinates(pin)}</AppText>
       <TextAction
         label="Use as my entrance"
