@@ -3,12 +3,12 @@ import {
   listContributionRequests,
   openCommunityLayer,
   publishPin,
-  registerAddress,
   requestCode,
 } from './support/communityFlows';
 import {expect, test} from './support/fixtures';
 import {openPlace, pressButton} from './support/placeActions';
 import {createUniqueEmail} from './support/serverClient';
+import {buildPlaceAddress} from '../dev/testing/builders';
 import {buildRecentPlaceSeed} from '../dev/testing/communityBuilders';
 
 const COORDINATES_PATTERN = /\d+\.\d{5}, -\d+\.\d{5}/;
@@ -18,7 +18,7 @@ test('acceptance check 4: a correction leaves the personal entrance unchanged', 
   phone,
   server,
 }) => {
-  const address = await registerAddress(server, 'Akron Community Hall');
+  const address = buildPlaceAddress('Akron Community Hall');
   await publishPin(server, address);
   await phone.openApp({
     ...buildRecentPlaceSeed(address),
@@ -62,7 +62,7 @@ test('acceptance check 5: a contribution’s payload has no private text', async
   phone,
   server,
 }) => {
-  const address = await registerAddress(server, 'Alliance Community Hall');
+  const address = buildPlaceAddress('Alliance Community Hall');
   await phone.openApp({
     ...buildRecentPlaceSeed({
       ...address,
@@ -99,7 +99,6 @@ test('acceptance check 5: a contribution’s payload has no private text', async
 test('acceptance check 6: three saved places open in airplane mode', async ({
   page,
   phone,
-  server,
 }) => {
   const places = [
     {name: 'Columbus City Hall', pinLabel: 'Deliveries at the Front St door'},
@@ -107,14 +106,12 @@ test('acceptance check 6: three saved places open in airplane mode', async ({
     {name: 'West Side Market', pinLabel: 'Vendor dock behind the arcade'},
   ];
   await phone.openApp({
-    places: await Promise.all(
-      places.map(async ({name}, index) => ({
-        ...(await registerAddress(server, name)),
-        customName: name,
-        entrance: {label: `Gate ${index}`},
-        note: `Ask at desk ${index}`,
-      })),
-    ),
+    places: places.map(({name}, index) => ({
+      ...buildPlaceAddress(name),
+      customName: name,
+      entrance: {label: `Gate ${index}`},
+      note: `Ask at desk ${index}`,
+    })),
   });
   await page.getByRole('tab', {name: 'Saved'}).click();
   for (const {name} of places) {
@@ -156,7 +153,7 @@ test('a second phone sees a correction live', async ({
   secondPhone,
   server,
 }) => {
-  const address = await registerAddress(server, 'Amherst Community Hall');
+  const address = buildPlaceAddress('Amherst Community Hall');
   await publishPin(server, address);
   await secondPhone.openApp(buildRecentPlaceSeed(address));
   const announcements: unknown[] = [];
@@ -186,7 +183,7 @@ test('signing in with the emailed code returns to the pin, which one tap confirm
   phone,
   server,
 }) => {
-  const address = await registerAddress(server, 'Ashland Community Hall');
+  const address = buildPlaceAddress('Ashland Community Hall');
   await publishPin(server, address);
   const email = createUniqueEmail();
   await phone.openApp(buildRecentPlaceSeed(address));

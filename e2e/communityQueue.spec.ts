@@ -4,12 +4,12 @@ import {
   openCommunityLayer,
   openMyContributions,
   publishPin,
-  registerAddress,
 } from './support/communityFlows';
 import {expect, test} from './support/fixtures';
 import type {Phone} from './support/phone';
 import {pressButton} from './support/placeActions';
 import type {ServerClient} from './support/serverClient';
+import {buildPlaceAddress} from '../dev/testing/builders';
 import {buildRecentPlaceSeed} from '../dev/testing/communityBuilders';
 
 async function prepareCorrection(
@@ -17,7 +17,7 @@ async function prepareCorrection(
   server: ServerClient,
   sampleAddressName: string,
 ) {
-  const address = await registerAddress(server, sampleAddressName);
+  const address = buildPlaceAddress(sampleAddressName);
   const pinId = await publishPin(server, address);
   const account = await server.createAccount();
   await phone.openApp({...buildRecentPlaceSeed(address), account});

@@ -1,29 +1,10 @@
 import {expect, type Page, type Request} from '@playwright/test';
 
-import type {components} from '@/api/generated/schema';
 import type {PlaceAddress} from '@/models/savedPlace';
 
 import type {Phone} from './phone';
 import {openPlace, pressButton} from './placeActions';
 import type {ServerClient} from './serverClient';
-import {buildPlaceAddress} from '../../dev/testing/builders';
-
-/** The server accepts contributions only for an address that a search has returned. */
-export async function registerAddress(
-  server: ServerClient,
-  sampleAddressName: string,
-): Promise<PlaceAddress> {
-  const address = buildPlaceAddress(sampleAddressName);
-  const {results} = await server.callApi<
-    components['schemas']['SearchResponse']
-  >('GET', '/search', {
-    params: {
-      state: address.stateCode,
-      q: `${address.addressLine} ${address.city}`,
-    },
-  });
-  return {...address, providerRef: results[0]!.providerRef};
-}
 
 /** Publishes a pin as another user, and returns its id. */
 export async function publishPin(
