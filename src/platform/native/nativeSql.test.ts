@@ -35,6 +35,14 @@ describe('createNativeSql', () => {
     );
   });
 
+  it('keeps temporary data in memory', async () => {
+    const connection = await sql.openConnection();
+
+    expect(await connection.execute('PRAGMA temp_store')).toEqual([
+      {temp_store: 2},
+    ]);
+  });
+
   it('binds parameters and returns rows', async () => {
     const connection = await openNotesDatabase();
 

@@ -72,6 +72,9 @@ export function createNativeSql(): SqlAdapter {
       attempt(() => NitroSQLite.native.close(DATABASE_NAME));
 
       database = open({name: DATABASE_NAME, location: DATABASE_DIRECTORY_NAME});
+      // Before Android 13, SQLite finds no temporary directory, so a statement
+      // journal or a sort that spills to a file fails with "disk I/O error".
+      await database.executeAsync('PRAGMA temp_store = MEMORY');
       return createConnection(database);
     },
   };
