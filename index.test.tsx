@@ -28,10 +28,9 @@ jest.mock('react-native-maps', () => ({}));
 jest.mock('react-native-nitro-modules', () =>
   require('@/platform/native/__tests__/nitroModulesMock'),
 );
-jest.mock('react-native-quick-crypto', () => ({
-  ...require('react-native-quick-crypto/jest'),
-  install: jest.fn(),
-}));
+jest.mock('react-native-quick-crypto', () =>
+  require('@/platform/native/__tests__/quickCryptoMock'),
+);
 jest.mock('react-native-share', () => ({}));
 
 const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');

@@ -1,7 +1,7 @@
 import {nativeCrypto} from './nativeCrypto';
 
 jest.mock('react-native-quick-crypto', () =>
-  require('react-native-quick-crypto/jest'),
+  require('./__tests__/quickCryptoMock'),
 );
 
 describe('nativeCrypto', () => {

@@ -5,11 +5,14 @@ import {
 } from '@react-native-documents/picker';
 import Share from 'react-native-share';
 
-import {textByPath, writeFile} from './__tests__/fileSystemMock';
+import {contentByPath, moveFile, writeFile} from './__tests__/fileSystemMock';
 import {nativeFiles} from './nativeFiles';
 
 jest.mock('@dr.pogodin/react-native-fs', () =>
   require('./__tests__/fileSystemMock'),
+);
+jest.mock('react-native-quick-crypto', () =>
+  require('./__tests__/quickCryptoMock'),
 );
 jest.mock('react-native-share', () => ({open: jest.fn()}));
 jest.mock('@react-native-documents/picker', () => {
@@ -34,11 +37,12 @@ function mockSaveResponse(error: string | null) {
 }
 
 function mockPickedDocument({size}: {size: number | null}) {
+  contentByPath.set('/inbox/picked', Buffer.from('content'));
   (pick as jest.Mock).mockResolvedValue([
-    {uri: 'content://picked', name: 'Café.json', size},
+    {uri: 'file:///inbox/picked', name: 'Café.json', size},
   ]);
   jest.mocked(keepLocalCopy).mockImplementation(async ({files: [file]}) => {
-    textByPath.set(`/cache/uuid/${file.fileName}`, 'content');
+    await moveFile(file.uri, `/cache/uuid/${file.fileName}`);
     const localUri = encodeURI(`file:///cache/uuid/${file.fileName}`);
     return [{status: 'success', sourceUri: file.uri, localUri}];
   });
@@ -46,7 +50,7 @@ function mockPickedDocument({size}: {size: number | null}) {
 
 beforeEach(() => {
   jest.clearAllMocks();
-  textByPath.clear();
+  contentByPath.clear();
 });
 
 describe('saveFile', () => {
@@ -54,7 +58,9 @@ describe('saveFile', () => {
     mockSaveResponse(null);
 
     expect(await nativeFiles.saveFile(FILE)).toBe('completed');
-    expect(textByPath.get('/cache/transfers/My places.json')).toBe(FILE.text);
+    expect(
+      contentByPath.get('/cache/transfers/My places.json')?.toString(),
+    ).toBe(FILE.text);
     expect(saveDocuments).toHaveBeenCalledWith({
       sourceUris: ['file:///cache/transfers/My%20places.json'],
       fileName: FILE.name,
@@ -112,7 +118,16 @@ describe('pickFile', () => {
     expect(await file?.readText()).toBe('content');
   });
 
-  it('reports a known size without copying the document', async () => {
+  it('reads a document that the system deleted after it was picked', async () => {
+    mockPickedDocument({size: 7});
+    const file = await nativeFiles.pickFile();
+
+    contentByPath.delete('/inbox/picked');
+
+    expect(await file?.readText()).toBe('content');
+  });
+
+  it('reports the size of an oversized document without copying it', async () => {
     mockPickedDocument({size: 4e9});
 
     expect(await nativeFiles.pickFile()).toMatchObject({sizeBytes: 4e9});
@@ -138,7 +153,7 @@ describe('pickFile', () => {
     await expect(nativeFiles.pickFile()).rejects.toBe(error);
   });
 
-  it('rejects a read when the copy resolves with an error', async () => {
+  it('rejects when the copy resolves with an error', async () => {
     mockPickedDocument({size: 7});
     jest
       .mocked(keepLocalCopy)
@@ -146,15 +161,13 @@ describe('pickFile', () => {
         {status: 'error', sourceUri: 'content://picked', copyError: 'Offline'},
       ]);
 
-    const file = await nativeFiles.pickFile();
-
-    await expect(file?.readText()).rejects.toThrow('Offline');
+    await expect(nativeFiles.pickFile()).rejects.toThrow('Offline');
   });
 });
 
 describe('deleteTemporaryFiles', () => {
   it('deletes saved and picked copies and nothing else', async () => {
-    textByPath.set('/cache/map-tiles', 'tiles');
+    contentByPath.set('/cache/map-tiles', Buffer.from('tiles'));
     mockSaveResponse(null);
     mockPickedDocument({size: null});
     await nativeFiles.saveFile(FILE);
@@ -162,7 +175,7 @@ describe('deleteTemporaryFiles', () => {
 
     await nativeFiles.deleteTemporaryFiles();
 
-    expect([...textByPath.keys()]).toEqual(['/cache/map-tiles']);
+    expect([...contentByPath.keys()]).toEqual(['/cache/map-tiles']);
   });
 
   it('resolves when there are none', async () => {

@@ -3,10 +3,8 @@ import {
   exists,
   mkdir,
   moveFile,
-  readFile,
   stat,
   unlink,
-  writeFile,
 } from '@dr.pogodin/react-native-fs';
 import {
   errorCodes,
@@ -16,11 +14,13 @@ import {
   saveDocuments,
   type DocumentPickerResponse,
 } from '@react-native-documents/picker';
-import {once} from 'es-toolkit';
 import {nanoid} from 'nanoid';
 import Share from 'react-native-share';
 
+import {isExportFileTooLarge} from '@/models/backupLimits';
 import type {FilesAdapter, OutgoingFile, PickedFile} from '@/platform/files';
+
+import {readTextFile, writeTextFile} from './textFiles';
 
 // react-native-share's Android FileProvider exposes only the cache directory.
 const TEMPORARY_DIRECTORY = `${CachesDirectoryPath}/transfers`;
@@ -38,7 +38,7 @@ function ignoreCancellation(error: unknown): null {
 /** Returns the file's URI. */
 async function writeTemporaryFile({name, text}: OutgoingFile): Promise<string> {
   await mkdir(TEMPORARY_DIRECTORY);
-  await writeFile(`${TEMPORARY_DIRECTORY}/${name}`, text, 'utf8');
+  await writeTextFile(`${TEMPORARY_DIRECTORY}/${name}`, text);
   return `file://${TEMPORARY_DIRECTORY}/${encodeURIComponent(name)}`;
 }
 
@@ -63,12 +63,15 @@ async function createPickedFile({
   size,
   uri,
 }: DocumentPickerResponse): Promise<PickedFile> {
-  // Deferred, so that the caller can refuse an oversized file before it is copied.
-  const getLocalPath = once(() => copyToTemporaryDirectory(uri));
+  // iOS can delete a picked file after a minute, while the user is still typing
+  // the key, so it is copied now. An oversized file is never read and needs no copy.
+  const path = isExportFileTooLarge(size ?? 0)
+    ? uri
+    : await copyToTemporaryDirectory(uri);
   return {
     name: name ?? LOCAL_COPY_NAME,
-    sizeBytes: size ?? (await stat(await getLocalPath())).size,
-    readText: async () => readFile(await getLocalPath(), 'utf8'),
+    sizeBytes: size ?? (await stat(path)).size,
+    readText: () => readTextFile(path),
   };
 }
 

@@ -1,19 +1,13 @@
 export const CachesDirectoryPath = '/cache';
 export const DocumentDirectoryPath = '/documents';
 
-export const textByPath = new Map<string, string>();
+export const contentByPath = new Map<string, Buffer>();
 
 function listPaths(path: string) {
-  return [...textByPath.keys()].filter(filePath =>
+  return [...contentByPath.keys()].filter(filePath =>
     `${filePath}/`.startsWith(`${path}/`),
   );
 }
-
-export const mkdir = jest.fn(async () => {});
-
-export const writeFile = jest.fn(async (path: string, text: string) => {
-  textByPath.set(path, text);
-});
 
 export async function exists(path: string) {
   return listPaths(path).length > 0;
@@ -25,22 +19,46 @@ async function assertExists(path: string) {
   }
 }
 
-export async function readFile(path: string) {
+async function getContent(path: string) {
   await assertExists(path);
-  return textByPath.get(path)!;
+  return contentByPath.get(path)!;
 }
 
+export const mkdir = jest.fn(async () => {});
+
+export const writeFile = jest.fn(
+  async (path: string, text: string, encoding: BufferEncoding) => {
+    contentByPath.set(path, Buffer.from(text, encoding));
+  },
+);
+
+export const appendFile = jest.fn(
+  async (path: string, text: string, encoding: BufferEncoding) => {
+    const parts = [await getContent(path), Buffer.from(text, encoding)];
+    contentByPath.set(path, Buffer.concat(parts));
+  },
+);
+
+export const read = jest.fn(
+  async (
+    path: string,
+    length: number,
+    offset: number,
+    encoding: BufferEncoding,
+  ) => (await getContent(path)).toString(encoding, offset, offset + length),
+);
+
 export async function stat(path: string) {
-  return {size: Buffer.byteLength(await readFile(path))};
+  return {size: (await getContent(path)).length};
 }
 
 export async function unlink(path: string) {
   await assertExists(path);
-  listPaths(path).forEach(filePath => textByPath.delete(filePath));
+  listPaths(path).forEach(filePath => contentByPath.delete(filePath));
 }
 
 export async function moveFile(sourceUri: string, destinationPath: string) {
   const sourcePath = sourceUri.replace('file://', '');
-  textByPath.set(destinationPath, await readFile(sourcePath));
+  contentByPath.set(destinationPath, await getContent(sourcePath));
   await unlink(sourcePath);
 }
