@@ -18,6 +18,7 @@ it('states every required disclosure', async () => {
     /not end-to-end encrypted/,
     /Without a backup or export, uninstalling/,
     /leaves this phone/,
+    /Crashlytics also counts each time the app opens/,
   ]) {
     expect(await screen.findByText(disclosure)).toBeOnTheScreen();
   }

@@ -86,7 +86,7 @@ export const PRIVACY_TOPICS: {title: string; rows: InfoRowProps[]}[] = [
         icon: MapIcon,
         title: 'When you open a place',
         description:
-          'Its address goes to Doormark’s server to look up the community pin. Google Maps sees the area on screen. Open in Maps passes only coordinates.',
+          'Its address goes to Doormark’s server to look up the community pin. Google Maps sees the area on screen and collects its own usage data. Open in Maps passes only coordinates.',
       },
       {
         icon: Mail,
@@ -105,13 +105,13 @@ export const PRIVACY_TOPICS: {title: string; rows: InfoRowProps[]}[] = [
         icon: LocateFixed,
         title: 'When you use your location',
         description:
-          'It is read only when you ask. It reaches Doormark’s server only as a pin that you share or back up.',
+          'It is read only when you ask for it or sort by Nearest. It reaches Doormark’s server only as a pin that you share or back up.',
       },
       {
         icon: Bug,
         title: 'When the app has an error',
         description:
-          'A technical report goes to Firebase Crashlytics, without notes, names, searches or coordinates.',
+          'A technical report goes to Firebase Crashlytics, without notes, names, searches or coordinates. Crashlytics also counts each time the app opens, with your phone’s model and a random ID.',
       },
     ],
   },
