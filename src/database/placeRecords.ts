@@ -1,18 +1,46 @@
 import type {PlaceRecords} from '@/models/backupPayload';
 import type {SqlExecutor} from '@/platform/sql';
 
-import {listPersonalEntrances} from './personalEntranceRepository';
-import {listPrivateNotes} from './privateNoteRepository';
-import {listSavedPlaces} from './savedPlaceRepository';
+import {
+  parseSavedPlaceRow,
+  SAVED_PLACE_COLUMNS,
+  type SavedPlaceRow,
+} from './savedPlaceRepository';
 
-/** Includes Recently deleted. The three lists are consistent only within a transaction. */
+/** Includes Recently deleted. */
+export async function listPlaceIds(executor: SqlExecutor): Promise<string[]> {
+  const rows = await executor.execute<{id: string}>(
+    'SELECT id FROM savedPlaces ORDER BY id',
+  );
+  return rows.map(({id}) => id);
+}
+
+/**
+ * Lists the records of `placeIds`, or all records, including Recently deleted.
+ * The three lists are consistent only within a transaction.
+ */
 export async function listPlaceRecords(
   transaction: SqlExecutor,
+  placeIds?: readonly string[],
 ): Promise<PlaceRecords> {
+  function selectRows<Row>(query: string, idColumn: string): Promise<Row[]> {
+    const whereClause = placeIds
+      ? `WHERE ${idColumn} IN (${placeIds.map(() => '?').join(', ')})`
+      : '';
+    return transaction.execute(
+      `${query} ${whereClause} ORDER BY ${idColumn}`,
+      placeIds,
+    );
+  }
+
+  const placeRows = await selectRows<SavedPlaceRow>(
+    `SELECT ${SAVED_PLACE_COLUMNS} FROM savedPlaces`,
+    'id',
+  );
   return {
-    places: await listSavedPlaces(transaction),
-    entrances: await listPersonalEntrances(transaction),
-    notes: await listPrivateNotes(transaction),
+    places: placeRows.map(parseSavedPlaceRow),
+    entrances: await selectRows('SELECT * FROM personalEntrances', 'placeId'),
+    notes: await selectRows('SELECT * FROM privateNotes', 'placeId'),
   };
 }
 

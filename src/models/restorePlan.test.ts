@@ -1,3 +1,4 @@
+import {compact} from 'es-toolkit';
 import fc from 'fast-check';
 
 import {
@@ -5,7 +6,12 @@ import {
   groupRecordsByPlace,
   type PlaceRecords,
 } from './backupPayload';
-import {planRestore, type RestoreMode} from './restorePlan';
+import {
+  countChanges,
+  pairPlaces,
+  planPlace,
+  type RestoreMode,
+} from './restorePlan';
 import {
   activeRecordsArbitrary,
   localRecordsArbitrary,
@@ -23,6 +29,18 @@ const DELETED_PLACE = {...PLACE, deletedAt: EARLIER};
 
 function buildRecords(overrides: Partial<PlaceRecords> = {}): PlaceRecords {
   return {places: [PLACE], entrances: [], notes: [], ...overrides};
+}
+
+function planRestore(
+  local: PlaceRecords,
+  incoming: PlaceRecords,
+  mode: RestoreMode,
+) {
+  const plans = pairPlaces(local, incoming).map(pair => planPlace(pair, mode));
+  return {
+    aggregatesToWrite: compact(plans.map(plan => plan.aggregateToWrite)),
+    counts: countChanges(plans),
+  };
 }
 
 function mergeRecords(

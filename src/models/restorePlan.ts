@@ -1,4 +1,4 @@
-import {compact, isEqual, partition} from 'es-toolkit';
+import {compact, countBy, isEqual, union} from 'es-toolkit';
 
 import {
   groupRecordsByPlace,
@@ -21,12 +21,20 @@ export interface RestoreCounts {
   erasedCount: number;
 }
 
-export interface RestorePlan {
-  aggregatesToWrite: PlaceAggregate[];
-  counts: RestoreCounts;
+/** The two versions of one place id. At least one exists. */
+export interface PlacePair {
+  local: PlaceAggregate | undefined;
+  incoming: PlaceAggregate | undefined;
 }
 
-type AggregatesById = ReadonlyMap<string, PlaceAggregate>;
+type PlaceChange =
+  'none' | 'added' | 'updated' | 'reverted' | 'removed' | 'erased';
+
+interface PlacePlan {
+  change: PlaceChange;
+  aggregateToWrite?: PlaceAggregate;
+}
+
 type VersionedRecord = {updatedAt: string} | undefined;
 
 const RECORD_NAMES = ['place', 'entrance', 'note'] as const;
@@ -36,10 +44,10 @@ function isNewer(record: VersionedRecord, other: VersionedRecord): boolean {
 }
 
 /** A tie keeps the local record. */
-function selectNewer<Record extends VersionedRecord>(
-  local: Record,
-  incoming: Record,
-): Record {
+function selectNewer<Value extends VersionedRecord>(
+  local: Value,
+  incoming: Value,
+): Value {
   return isNewer(incoming, local) ? incoming : local;
 }
 
@@ -78,74 +86,76 @@ function omitVisit(aggregate: PlaceAggregate): PlaceAggregate {
   return {...aggregate, place: {...aggregate.place, lastVisitedAt: null}};
 }
 
-function countChanges(
-  localById: AggregatesById,
-  aggregatesToWrite: readonly PlaceAggregate[],
-  aggregatesToDelete: readonly PlaceAggregate[],
-): RestoreCounts {
-  const [removed, erased] = partition(aggregatesToDelete, isActiveAggregate);
-  const counts = {
-    addedCount: 0,
-    updatedCount: 0,
-    revertedCount: 0,
-    removedCount: removed.length,
-    erasedCount: erased.length,
-  };
-  for (const written of aggregatesToWrite.filter(isActiveAggregate)) {
-    const local = localById.get(written.place.id);
-    if (!local || !isActiveAggregate(local)) {
-      counts.addedCount += 1;
-    } else if (!isEqual(omitVisit(local), omitVisit(written))) {
-      counts.updatedCount += 1;
-      if (RECORD_NAMES.some(name => isNewer(local[name], written[name]))) {
-        counts.revertedCount += 1;
-      }
-    }
+function classifyWrite(
+  local: PlaceAggregate | undefined,
+  written: PlaceAggregate,
+): PlaceChange {
+  if (!isActiveAggregate(written)) {
+    return 'none';
   }
-  return counts;
+  if (!local || !isActiveAggregate(local)) {
+    return 'added';
+  }
+  if (RECORD_NAMES.some(name => isNewer(local[name], written[name]))) {
+    return 'reverted';
+  }
+  return isEqual(omitVisit(local), omitVisit(written)) ? 'none' : 'updated';
 }
 
 function planMerge(
-  localById: AggregatesById,
-  incomingById: AggregatesById,
+  {local, incoming}: PlacePair,
   shouldUndelete: boolean,
-): RestorePlan {
-  const aggregatesToWrite = [...incomingById.values()].flatMap(incoming => {
-    const local = localById.get(incoming.place.id);
-    const merged = local
+): PlacePlan {
+  const merged =
+    local && incoming
       ? mergeAggregates(local, incoming, shouldUndelete)
       : incoming;
-    return isEqual(merged, local) ? [] : [merged];
-  });
-  return {
-    aggregatesToWrite,
-    counts: countChanges(localById, aggregatesToWrite, []),
-  };
+  return merged && !isEqual(merged, local)
+    ? {change: classifyWrite(local, merged), aggregateToWrite: merged}
+    : {change: 'none'};
 }
 
-function planReplace(
-  localById: AggregatesById,
-  incomingById: AggregatesById,
-): RestorePlan {
-  const aggregatesToWrite = [...incomingById.values()];
-  const aggregatesToDelete = [...localById.values()].filter(
-    ({place}) => !incomingById.has(place.id),
-  );
-  return {
-    aggregatesToWrite,
-    counts: countChanges(localById, aggregatesToWrite, aggregatesToDelete),
-  };
+function planReplace({local, incoming}: PlacePair): PlacePlan {
+  if (incoming) {
+    return {change: classifyWrite(local, incoming), aggregateToWrite: incoming};
+  }
+  return {change: local && isActiveAggregate(local) ? 'removed' : 'erased'};
 }
 
 /** `localRecords` must include the places in Recently deleted. */
-export function planRestore(
+export function pairPlaces(
   localRecords: PlaceRecords,
   incomingRecords: PlaceRecords,
-  mode: RestoreMode,
-): RestorePlan {
+): PlacePair[] {
   const localById = groupRecordsByPlace(localRecords);
   const incomingById = groupRecordsByPlace(incomingRecords);
+  return union([...incomingById.keys()], [...localById.keys()]).map(
+    placeId => ({
+      local: localById.get(placeId),
+      incoming: incomingById.get(placeId),
+    }),
+  );
+}
+
+export function planPlace(pair: PlacePair, mode: RestoreMode): PlacePlan {
   return mode === 'replace'
-    ? planReplace(localById, incomingById)
-    : planMerge(localById, incomingById, mode === 'mergeAndUndelete');
+    ? planReplace(pair)
+    : planMerge(pair, mode === 'mergeAndUndelete');
+}
+
+export function countChanges(plans: readonly PlacePlan[]): RestoreCounts {
+  const {
+    added = 0,
+    updated = 0,
+    reverted = 0,
+    removed = 0,
+    erased = 0,
+  } = countBy(plans, plan => plan.change);
+  return {
+    addedCount: added,
+    updatedCount: updated + reverted,
+    revertedCount: reverted,
+    removedCount: removed,
+    erasedCount: erased,
+  };
 }

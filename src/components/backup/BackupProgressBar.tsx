@@ -1,9 +1,14 @@
 import type {ReactElement} from 'react';
-import {ActivityIndicator, View} from 'react-native';
+import {View} from 'react-native';
 
 import {useAnnouncement} from '@/hooks/useAnnouncement';
-import type {BackupProgress, BackupStage} from '@/models/backupProgress';
-import {useThemeColors} from '@/theme/useTheme';
+import {
+  calculateOverallFraction,
+  OPERATION_STAGES,
+  type BackupOperation,
+  type BackupProgress,
+  type BackupStage,
+} from '@/models/backupProgress';
 
 import {AppText} from '../AppText';
 
@@ -22,15 +27,21 @@ const STAGE_LABELS: Record<BackupStage, string> = {
 // An empty bar would look stalled.
 const MIN_BAR_PERCENT = 4;
 
+interface BackupProgressBarProps {
+  operation: BackupOperation;
+  /** Null until the operation's first report. */
+  progress: BackupProgress | null;
+}
+
 export function BackupProgressBar({
-  progress: {stage, fraction},
-}: {
-  progress: BackupProgress;
-}): ReactElement {
-  const colors = useThemeColors();
-  const label = STAGE_LABELS[stage];
-  const percent =
-    fraction === undefined ? undefined : Math.floor(fraction * 100);
+  operation,
+  progress,
+}: BackupProgressBarProps): ReactElement {
+  const currentProgress = progress ?? {stage: OPERATION_STAGES[operation][0]};
+  const label = STAGE_LABELS[currentProgress.stage];
+  const percent = Math.floor(
+    calculateOverallFraction(operation, currentProgress) * 100,
+  );
   useAnnouncement(label);
   return (
     <View
@@ -45,18 +56,14 @@ export function BackupProgressBar({
         <AppText variant="label" className="flex-1">
           {label}
         </AppText>
-        {percent === undefined ? (
-          <ActivityIndicator aria-hidden color={colors.personal} />
-        ) : (
-          <AppText variant="label" color="textSecondary">
-            {percent}%
-          </AppText>
-        )}
+        <AppText variant="label" color="textSecondary">
+          {percent}%
+        </AppText>
       </View>
       <View className="h-2 overflow-hidden rounded-full bg-border">
         <View
           className="h-full rounded-full bg-primary"
-          style={{width: `${Math.max(percent ?? 0, MIN_BAR_PERCENT)}%`}}
+          style={{width: `${Math.max(percent, MIN_BAR_PERCENT)}%`}}
         />
       </View>
     </View>

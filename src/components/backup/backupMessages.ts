@@ -14,8 +14,16 @@ import {getFailureReason} from '@/services/backup/failureReason';
 
 import type {Tone} from '../tones';
 
-export const BACKUP_DISCLOSURE =
-  'Backups are private to your account and are not shared with the company. They are not end-to-end encrypted. Phones do not sync with each other.';
+export const BACKUP_DISCLOSURE_SENTENCES = {
+  privacy:
+    'Backups are private to your account and are not shared with the company.',
+  encryption: 'They are not end-to-end encrypted.',
+  sync: 'Phones do not sync with each other.',
+};
+
+export const BACKUP_DISCLOSURE = Object.values(
+  BACKUP_DISCLOSURE_SENTENCES,
+).join(' ');
 
 export const FAILURE_MESSAGES: Record<BackupFailureReason, string> = {
   offline: 'There was no connection. Try again when you are online.',
@@ -25,7 +33,7 @@ export const FAILURE_MESSAGES: Record<BackupFailureReason, string> = {
   tooManyPlaces: `A backup holds up to ${formatCount(MAX_SNAPSHOT_PLACE_COUNT, 'place')}. Export a file instead, or delete places you no longer need.`,
   snapshotTooLarge: `A backup holds up to ${MAX_SNAPSHOT_SIZE_MEGABYTES} MB. Export a file instead, or delete places you no longer need.`,
   snapshotNotFound: 'That backup is no longer in your account. Choose another.',
-  fileTooLarge: `The file is over the ${MAX_EXPORT_FILE_SIZE_MEGABYTES} MB limit for an export.`,
+  fileTooLarge: `That file is over the ${MAX_EXPORT_FILE_SIZE_MEGABYTES} MB limit for an export. Choose another.`,
   newerVersion:
     'This was made by a newer version of Doormark. Update the app, then try again.',
   invalidPayload: 'That backup is damaged. Choose another.',

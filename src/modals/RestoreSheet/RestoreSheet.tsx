@@ -7,7 +7,7 @@ import {ScreenFooter} from '@/components/ScreenFooter';
 import {ScreenScrollView} from '@/components/ScreenScrollView';
 import {StatusBanner} from '@/components/StatusBanner';
 import {useDoubleTapGuard} from '@/hooks/useDoubleTapGuard';
-import {formatDateTime} from '@/models/dateFormats';
+import {formatRelativeDateTime} from '@/models/dateFormats';
 import type {RestoreMode} from '@/models/restorePlan';
 import {formatCount} from '@/models/text';
 import type {RestorePreview} from '@/services/backup/restoreService';
@@ -60,7 +60,7 @@ export function RestoreSheet({
       <ModalSheet
         isOpen={flow.step === 'choosing' && !isDismissed}
         title={`${verb} ${formatCount(payload.places.length, 'place')}`}
-        subtitle={`${origin} from ${formatDateTime(createdAt)}`}
+        subtitle={`${origin} · ${formatRelativeDateTime(createdAt)}`}
         onClose={() => setIsDismissed(true)}>
         <ScreenScrollView contentContainerClassName="gap-3 pb-3 pt-2">
           {flow.error && (
@@ -87,7 +87,9 @@ export function RestoreSheet({
         {lossMessage ? (
           <StatusBanner tone="danger" message={lossMessage} />
         ) : null}
-        {flow.progress && <BackupProgressBar progress={flow.progress} />}
+        {flow.step === 'applying' && (
+          <BackupProgressBar operation="restore" progress={flow.progress} />
+        )}
       </ConfirmationSheet>
     </>
   );

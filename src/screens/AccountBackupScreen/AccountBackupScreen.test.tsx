@@ -46,12 +46,21 @@ async function renderScreenDuringUpload() {
   };
 }
 
-it('starts with backup off, "Never" and the disclosure', async () => {
+it('starts with backup off and "Never"', async () => {
   await renderScreen();
 
   expect(screen.getByRole('switch')).not.toBeChecked();
   expect(screen.getByText('Last confirmed backup: Never')).toBeOnTheScreen();
-  expect(screen.getByText(/not end-to-end encrypted/)).toBeOnTheScreen();
+});
+
+it('shows the disclosure before backup is turned on', async () => {
+  const {user} = await renderScreen();
+
+  await user.press(screen.getByRole('switch'));
+
+  expect(
+    await screen.findByText('They are not end-to-end encrypted.'),
+  ).toBeOnTheScreen();
 });
 
 it('backs up once the user turns backup on', async () => {
@@ -90,7 +99,7 @@ it('asks before a backup with under half the places of the newest snapshot', asy
   expect(await screen.findByText('Backup complete')).toBeOnTheScreen();
 });
 
-it('shows upload progress', async () => {
+it('shows upload progress as a part of the whole backup', async () => {
   const {api, finishUpload} = await renderScreenDuringUpload();
 
   act(() =>
@@ -104,7 +113,7 @@ it('shows upload progress', async () => {
   );
 
   expect(
-    within(screen.getByRole('progressbar')).getByText('40%'),
+    within(screen.getByRole('progressbar')).getByText('53%'),
   ).toBeOnTheScreen();
   await finishUpload();
 });

@@ -70,3 +70,28 @@ it('offers no file without places', async () => {
 
   expect(await screen.findByText('Nothing to export yet')).toBeOnTheScreen();
 });
+
+it('creates the export on a retry after a failed read', async () => {
+  const {fakes} = await renderApp({places: [{}]});
+  fakes.sql.failingStatementPattern = /SELECT \* FROM privateNotes/;
+  await openSettings('Export encrypted file');
+  await screen.findByText('Could not create the export');
+
+  fakes.sql.failingStatementPattern = null;
+  await pressButton('Try again');
+
+  expect(await screen.findByText('Save your recovery key')).toBeOnTheScreen();
+});
+
+it('says how to get under the limit when the file would exceed 64 MB', async () => {
+  const {fakes} = await renderApp({places: [{}]});
+  jest
+    .spyOn(fakes.crypto, 'encodeBase64')
+    .mockReturnValueOnce('A'.repeat(64 * 1024 * 1024));
+
+  await openSettings('Export encrypted file');
+
+  expect(
+    await screen.findByText(/up to 64 MB\. Delete places/),
+  ).toBeOnTheScreen();
+});

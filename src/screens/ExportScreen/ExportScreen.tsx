@@ -3,7 +3,6 @@ import FileLock from 'lucide-react-native/icons/file-lock';
 import {useEffect, type ReactElement} from 'react';
 import {match} from 'ts-pattern';
 
-import {describeFailure} from '@/components/backup/backupMessages';
 import {BackupProgressBar} from '@/components/backup/BackupProgressBar';
 import {CenteredNotice} from '@/components/backup/CenteredNotice';
 import {LabeledButton} from '@/components/LabeledButton';
@@ -12,6 +11,7 @@ import {ScreenHeader} from '@/components/ScreenHeader';
 import {useProgressMutation} from '@/hooks/useProgressMutation';
 import {prepareExport} from '@/services/backup/exportService';
 
+import {ExportFailure} from './components/ExportFailure';
 import {ExportSteps} from './components/ExportSteps';
 
 export function ExportScreen(): ReactElement {
@@ -44,13 +44,7 @@ export function ExportScreen(): ReactElement {
           <ExportSteps preparedExport={data} />
         ))
         .with({status: 'error'}, ({error}) => (
-          <CenteredNotice
-            icon={FileLock}
-            tone="danger"
-            title="Could not create the export"
-            message={describeFailure(error)}>
-            <LabeledButton label="Try again" onPress={startExport} />
-          </CenteredNotice>
+          <ExportFailure error={error} onRetry={startExport} />
         ))
         .otherwise(() => (
           <CenteredNotice
@@ -58,7 +52,7 @@ export function ExportScreen(): ReactElement {
             tone="personal"
             title="Preparing your export"
             message="It is encrypted here, on this phone.">
-            <BackupProgressBar progress={progress ?? {stage: 'reading'}} />
+            <BackupProgressBar operation="export" progress={progress} />
           </CenteredNotice>
         ))}
     </ScreenContainer>

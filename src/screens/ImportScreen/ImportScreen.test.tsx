@@ -62,8 +62,9 @@ it('says that a file comes from a newer version', async () => {
   ).toBeOnTheScreen();
 });
 
-it('says that a file exceeds 64 MB before a key is entered', async () => {
+it('refuses a file over 64 MB without asking for its key', async () => {
   await renderScreenWithFile({sizeBytes: 65 * 1024 * 1024});
 
   expect(await screen.findByText(/over the 64 MB limit/)).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Recovery key')).toBeNull();
 });

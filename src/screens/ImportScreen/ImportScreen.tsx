@@ -1,9 +1,11 @@
 import {useState, type ReactElement} from 'react';
 
+import {FAILURE_MESSAGES} from '@/components/backup/backupMessages';
 import {ScreenContainer} from '@/components/ScreenContainer';
 import {ScreenHeader} from '@/components/ScreenHeader';
 import {showToast} from '@/components/showToast';
 import {useServiceMutation} from '@/hooks/useServiceMutation';
+import {isExportFileTooLarge} from '@/models/backupLimits';
 import type {PickedFile} from '@/platform/files';
 import {pickImportFile} from '@/services/backup/importService';
 
@@ -19,10 +21,11 @@ export function ImportScreen(): ReactElement {
   return (
     <ScreenContainer>
       <ScreenHeader title="Import" />
-      {file ? (
+      {file && !isExportFileTooLarge(file.sizeBytes) ? (
         <KeyEntryStep file={file} onPickFile={pickMutation.mutate} />
       ) : (
         <FileSelectionStep
+          errorMessage={file ? FAILURE_MESSAGES.fileTooLarge : null}
           isPicking={pickMutation.isPending}
           onPickFile={pickMutation.mutate}
         />

@@ -119,6 +119,20 @@ it.each([
   },
 );
 
+it('uploads nothing when backup is turned off while the places are read', async () => {
+  stubSnapshotRoutes(api);
+
+  await runBackup(context, {
+    onProgress: progress => {
+      if (progress?.stage === 'reading' && progress.fraction === 1) {
+        setBackupEnabled(context, false);
+      }
+    },
+  });
+
+  expect(listUploads(api)).toEqual([]);
+});
+
 it('aborts a canceled upload without recording a failure', async () => {
   const finishUpload = await startUpload();
 

@@ -97,6 +97,19 @@ it.each([
   },
 );
 
+it('records a failure when the token cannot be read', async () => {
+  const {context, fakes} = await createBackupContext();
+  jest
+    .spyOn(fakes.secureStorage, 'getCredentials')
+    .mockRejectedValue(new Error('Keystore is unavailable'));
+
+  await expect(runAutomaticBackup(context)).rejects.toThrow();
+
+  expect((await getSettings(context.database)).backupFailureReason).toBe(
+    'unexpected',
+  );
+});
+
 it('refuses more than 20,000 places without a request', async () => {
   const {context, api} = await createBackupContext({
     places: Array(20_001).fill({}),
@@ -138,6 +151,13 @@ describe('when the newest snapshot is from another installation', () => {
 
     expect((await getSettings(context.database)).backupHold).toEqual(HOLD);
     expect(listUploads(api)).toEqual([]);
+  });
+
+  it('does not read the places of a held backup', async () => {
+    const {context, fakes} = await createHeldContext();
+    fakes.sql.failingStatementPattern = /FROM privateNotes/;
+
+    expect(await runAutomaticBackup(context)).toMatchObject({status: 'held'});
   });
 
   it.each([

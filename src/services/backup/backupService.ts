@@ -54,6 +54,22 @@ function getSettingsAfter(
     .exhaustive();
 }
 
+/** Records nothing if backup was turned off or the sign-in ended during the attempt. */
+function recordFailure(
+  {database}: ServiceContext,
+  signInId: string | null,
+  error: unknown,
+): Promise<void> {
+  return database.runTransaction(async transaction => {
+    const settings = await getSettings(transaction);
+    if (settings.backupEnabled && settings.signInId === signInId) {
+      await updateSettings(transaction, {
+        backupFailureReason: getFailureReason(error),
+      });
+    }
+  });
+}
+
 async function attemptBackup(
   context: ServiceContext,
   {acceptedHold, onProgress}: BackupRequest,
@@ -78,11 +94,12 @@ async function attemptBackup(
         }),
       storeResponse: (transaction, outcome) =>
         updateSettings(transaction, getSettingsAfter(outcome)),
-      storeFailure: (transaction, error) =>
-        updateSettings(transaction, {
-          backupFailureReason: signal.aborted ? null : getFailureReason(error),
-        }),
     });
+  } catch (error) {
+    if (!signal.aborted) {
+      await recordFailure(context, signInId, error);
+    }
+    throw error;
   } finally {
     // axios throttles progress events, so one can arrive after its request ended.
     abortController.abort();

@@ -61,7 +61,7 @@ function parseExportFile(text: string): ExportFile {
   return exportFileSchema.parse(value);
 }
 
-/** Rejects with a `BackupError`: `fileTooLarge`, `newerVersion` or `decryptionFailed`. */
+/** Refuses a file with a `BackupError`: `fileTooLarge`, `newerVersion` or `decryptionFailed`. */
 export async function readExportFile(
   cryptoAdapter: CryptoAdapter,
   {file, recoveryKey, onProgress}: ExportFileInput,
@@ -73,8 +73,10 @@ export async function readExportFile(
     );
   }
   await beginStage('decrypting', onProgress);
+  // Outside the try block, because a failed read says nothing about the key.
+  const text = await file.readText();
   try {
-    const exportFile = parseExportFile(await file.readText());
+    const exportFile = parseExportFile(text);
     const payloadJson = await decryptText(
       cryptoAdapter,
       exportFile,

@@ -57,7 +57,7 @@ export async function prepareExport(
   {onProgress}: {onProgress?: ProgressListener} = {},
 ): Promise<PreparedExport> {
   const cryptoAdapter = context.platform.crypto;
-  const {payload, settings} = await readLocalPayload(context, onProgress);
+  const {payload, dataRevision} = await readLocalPayload(context, onProgress);
 
   await beginStage('encrypting', onProgress);
   const createdAt = getCurrentTimestamp();
@@ -71,7 +71,8 @@ export async function prepareExport(
   );
   // Each export has its own key, so it must not overwrite an earlier file of the same day.
   const name = `doormark-${dayjs(createdAt).format('YYYY-MM-DD-HHmmss')}.json`;
-  const sizeBytes = cryptoAdapter.encodeUtf8(text).length;
+  // The text is ASCII, so each character is one byte.
+  const sizeBytes = text.length;
 
   await verifyExport(cryptoAdapter, {
     file: {name, sizeBytes, readText: async () => text},
@@ -84,7 +85,7 @@ export async function prepareExport(
     sizeBytes,
     placeCount: payload.places.length,
     createdAt,
-    dataRevision: settings.dataRevision,
+    dataRevision,
   };
 }
 

@@ -104,6 +104,21 @@ it('reports a newer format whatever its shape', async () => {
   ).rejects.toMatchObject({reason: 'newerVersion'});
 });
 
+it('does not report an unreadable file as a wrong key', async () => {
+  const readError = new Error('ENOENT');
+  const file = {
+    ...buildPickedFile(''),
+    readText: () => Promise.reject(readError),
+  };
+
+  await expect(
+    previewImport(testContext.context, {
+      file,
+      recoveryKey: VERSION_1_RECOVERY_KEY,
+    }),
+  ).rejects.toBe(readError);
+});
+
 it('refuses a file over 64 MB without reading it', async () => {
   const file = {
     name: 'video.mp4',

@@ -11,7 +11,7 @@ import {personalEntranceSchema} from '@/models/personalEntrance';
 import {privateNoteSchema} from '@/models/privateNote';
 import {savedPlaceSchema} from '@/models/savedPlace';
 
-import {createProgressCounter, forEachBatch} from './progressReporting';
+import {createProgressCounter, mapBatches} from './progressReporting';
 
 const versionSchema = z.object({schemaVersion: z.int().positive()});
 const recordListsSchema = z.object({
@@ -73,16 +73,14 @@ export async function parseBackupPayload(
     onProgress,
   );
 
-  async function parseRecords<Record>(
-    schema: z.ZodType<Record>,
+  async function parseRecords<Value>(
+    schema: z.ZodType<Value>,
     items: unknown[],
-  ): Promise<Record[]> {
-    const records: Record[] = [];
-    await forEachBatch(items, batch => {
-      records.push(...batch.map(item => parseValue(schema, item)));
-      advanceProgress(batch.length);
-    });
-    return records;
+  ): Promise<Value[]> {
+    const batches = await mapBatches(items, advanceProgress, batch =>
+      batch.map(item => parseValue(schema, item)),
+    );
+    return batches.flat();
   }
 
   const payload = {

@@ -1,7 +1,7 @@
-import {isEqual, uniq} from 'es-toolkit';
+import {compact, isEqual, uniq} from 'es-toolkit';
 
 import {upsertPersonalEntrances} from '@/database/personalEntranceRepository';
-import {deleteAllPlaceData, listPlaceRecords} from '@/database/placeRecords';
+import {deleteAllPlaceData} from '@/database/placeRecords';
 import {upsertPrivateNotes} from '@/database/privateNoteRepository';
 import {upsertSavedPlaces} from '@/database/savedPlaceRepository';
 import {getSettings, updateSettings} from '@/database/settingsRepository';
@@ -14,7 +14,10 @@ import {
 } from '@/models/backupPayload';
 import type {ProgressListener} from '@/models/backupProgress';
 import {
-  planRestore,
+  countChanges,
+  pairPlaces,
+  planPlace,
+  type PlacePair,
   type RestoreCounts,
   type RestoreMode,
 } from '@/models/restorePlan';
@@ -22,11 +25,8 @@ import type {SqlExecutor} from '@/platform/sql';
 import {runPlaceEdit} from '@/services/placeEdit';
 import type {ServiceContext} from '@/services/serviceContext';
 
-import {
-  beginStage,
-  createProgressCounter,
-  forEachBatch,
-} from './progressReporting';
+import {readLocalRecords} from './localPayload';
+import {createProgressCounter, mapBatches} from './progressReporting';
 
 interface SnapshotReference {
   id: string;
@@ -52,22 +52,42 @@ interface RestoreRequest {
   onProgress?: ProgressListener;
 }
 
+/** Applies `comparePair` to each place that is in the database or in `payload`. */
+async function comparePlaces<Result>(
+  transaction: SqlExecutor,
+  payload: BackupPayload,
+  onProgress: ProgressListener | undefined,
+  comparePair: (pair: PlacePair) => Result,
+): Promise<Result[]> {
+  const localRecords = await readLocalRecords(transaction, onProgress);
+  const pairs = pairPlaces(localRecords, payload);
+  const batches = await mapBatches(
+    pairs,
+    createProgressCounter('comparing', pairs.length, onProgress),
+    batch => batch.map(comparePair),
+  );
+  return batches.flat();
+}
+
 /** Counts what each mode would change, without writing. */
 export async function previewRestore(
   {database}: ServiceContext,
   source: RestoreSource,
   onProgress?: ProgressListener,
 ): Promise<RestorePreview> {
-  await beginStage('comparing', onProgress);
-  const localRecords = await database.runTransaction(listPlaceRecords);
-  const countChanges = (mode: RestoreMode): RestoreCounts =>
-    planRestore(localRecords, source.payload, mode).counts;
+  const plans = await database.runTransaction(transaction =>
+    comparePlaces(transaction, source.payload, onProgress, pair => ({
+      merge: planPlace(pair, 'merge'),
+      mergeAndUndelete: planPlace(pair, 'mergeAndUndelete'),
+      replace: planPlace(pair, 'replace'),
+    })),
+  );
   return {
     source,
     countsByMode: {
-      merge: countChanges('merge'),
-      mergeAndUndelete: countChanges('mergeAndUndelete'),
-      replace: countChanges('replace'),
+      merge: countChanges(plans.map(plan => plan.merge)),
+      mergeAndUndelete: countChanges(plans.map(plan => plan.mergeAndUndelete)),
+      replace: countChanges(plans.map(plan => plan.replace)),
     },
   };
 }
@@ -82,12 +102,11 @@ async function writeAggregates(
     aggregates.length,
     onProgress,
   );
-  await forEachBatch(aggregates, async batch => {
+  await mapBatches(aggregates, advanceProgress, async batch => {
     const {places, entrances, notes} = flattenAggregates(batch);
     await upsertSavedPlaces(transaction, places);
     await upsertPersonalEntrances(transaction, entrances);
     await upsertPrivateNotes(transaction, notes);
-    advanceProgress(batch.length);
   });
 }
 
@@ -115,11 +134,14 @@ export async function applyRestore(
   context: ServiceContext,
   {preview: {source, countsByMode}, mode, onProgress}: RestoreRequest,
 ): Promise<void> {
-  await beginStage('writing', onProgress);
   await runPlaceEdit(context, async transaction => {
-    const localRecords = await listPlaceRecords(transaction);
-    const plan = planRestore(localRecords, source.payload, mode);
-    if (!isEqual(plan.counts, countsByMode[mode])) {
+    const plans = await comparePlaces(
+      transaction,
+      source.payload,
+      onProgress,
+      pair => planPlace(pair, mode),
+    );
+    if (!isEqual(countChanges(plans), countsByMode[mode])) {
       throw new BackupError(
         'previewOutdated',
         `Local records changed after the preview: mode=${mode}`,
@@ -128,7 +150,8 @@ export async function applyRestore(
     if (mode === 'replace') {
       await deleteAllPlaceData(transaction);
     }
-    await writeAggregates(transaction, plan.aggregatesToWrite, onProgress);
+    const aggregates = compact(plans.map(plan => plan.aggregateToWrite));
+    await writeAggregates(transaction, aggregates, onProgress);
     if (source.snapshot) {
       await recordRestoredSnapshot(transaction, source.snapshot);
     }

@@ -2,7 +2,7 @@ import {nanoid} from 'nanoid';
 
 import {getSnapshotSummaries, postSnapshot} from '@/api/snapshotApi';
 import {countActivePlaces} from '@/database/savedPlaceRepository';
-import {updateSettings} from '@/database/settingsRepository';
+import {getSettings, updateSettings} from '@/database/settingsRepository';
 import {
   assertSnapshotPlaceCount,
   assertSnapshotSize,
@@ -48,14 +48,21 @@ export async function uploadSnapshot(
     signal,
   });
 
-  const {payload, settings} = await readLocalPayload(context, onProgress);
-  // The user may have turned backup off or signed out during the first request.
-  if (!settings.backupEnabled || settings.signInId !== signInId) {
-    return {status: 'skipped'};
-  }
-  const hold = findBackupHold(settings, payload.places.length, newestSnapshot);
+  // Checked before the places are read, because a held backup is retried at each app open.
+  const hold = findBackupHold(
+    await getSettings(database),
+    await countActivePlaces(database),
+    newestSnapshot,
+  );
   if (hold && !isSameHold(hold, acceptedHold)) {
     return {status: 'held', hold};
+  }
+
+  const {payload, dataRevision} = await readLocalPayload(context, onProgress);
+  // The user may have turned backup off or signed out during the request or the read.
+  const settings = await getSettings(database);
+  if (!settings.backupEnabled || settings.signInId !== signInId) {
+    return {status: 'skipped'};
   }
 
   // Stored before the upload, so that a snapshot whose acknowledgement is lost
@@ -75,9 +82,5 @@ export async function uploadSnapshot(
         fraction: event.upload ? event.progress : 1,
       }),
   });
-  return {
-    status: 'acknowledged',
-    snapshot,
-    dataRevision: settings.dataRevision,
-  };
+  return {status: 'acknowledged', snapshot, dataRevision};
 }

@@ -1,8 +1,6 @@
 import History from 'lucide-react-native/icons/history';
 import type {ReactElement} from 'react';
 
-import {AppText} from '@/components/AppText';
-import {BACKUP_DISCLOSURE} from '@/components/backup/backupMessages';
 import {LabeledButton} from '@/components/LabeledButton';
 import {ScreenFooter} from '@/components/ScreenFooter';
 import {ScreenScrollView} from '@/components/ScreenScrollView';
@@ -15,6 +13,8 @@ import {ModalSheet} from '@/modals/ModalSheet';
 import {formatDateTime} from '@/models/dateFormats';
 import {formatCount} from '@/models/text';
 import {setBackupEnabled} from '@/services/backup/backupService';
+
+import {BackupDisclosureList} from './BackupDisclosureList';
 
 interface EnableBackupSheetProps {
   isOpen: boolean;
@@ -43,15 +43,9 @@ export function EnableBackupSheet({
   }
 
   return (
-    <ModalSheet
-      isOpen={isOpen}
-      title="Turn on account backup?"
-      onClose={onClose}>
+    <ModalSheet isOpen={isOpen} title="Turn on backup?" onClose={onClose}>
       <ScreenScrollView contentContainerClassName="gap-3 pb-3">
-        <AppText color="textSecondary">
-          Your places, entrance pins and notes are copied to Doormark’s server.{' '}
-          {BACKUP_DISCLOSURE}
-        </AppText>
+        <BackupDisclosureList />
         {newestSnapshot && (
           <StatusBanner
             tone="personal"

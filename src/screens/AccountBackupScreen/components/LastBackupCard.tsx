@@ -64,7 +64,7 @@ export function LastBackupCard({
         </View>
       </View>
       {progress ? (
-        <BackupProgressBar progress={progress} />
+        <BackupProgressBar operation="backup" progress={progress} />
       ) : (
         <LabeledButton label="Back up now" onPress={onBackUp} />
       )}

@@ -25,13 +25,13 @@ interface FileDeliveryStepProps {
 }
 
 const DELIVERY_OPTIONS = [
-  {method: 'shareFile', label: 'Share', icon: Share, variant: 'secondary'},
   {
     method: 'saveFile',
     label: 'Save to Files',
     icon: Download,
     variant: 'primary',
   },
+  {method: 'shareFile', label: 'Share', icon: Share, variant: 'secondary'},
 ] as const;
 
 const RESULT_BANNERS = {

@@ -8,20 +8,27 @@ import {InfoRow} from '@/components/InfoRow';
 import {LabeledButton} from '@/components/LabeledButton';
 import {ScreenFooter} from '@/components/ScreenFooter';
 import {ScreenScrollView} from '@/components/ScreenScrollView';
+import {StatusBanner} from '@/components/StatusBanner';
 import {RECOVERY_KEY_LENGTH} from '@/models/recoveryKey';
 
 interface FileSelectionStepProps {
+  /** Why the last chosen file cannot be imported. */
+  errorMessage: string | null;
   isPicking: boolean;
   onPickFile: () => void;
 }
 
 export function FileSelectionStep({
+  errorMessage,
   isPicking,
   onPickFile,
 }: FileSelectionStepProps): ReactElement {
   return (
     <>
       <ScreenScrollView contentContainerClassName="gap-5 pt-3">
+        {errorMessage ? (
+          <StatusBanner tone="danger" message={errorMessage} />
+        ) : null}
         <PageHeading
           title="Choose your export"
           description="Nothing on this phone changes until you have seen what is in it. You need two things:"

@@ -19,7 +19,7 @@ import {StatusBanner} from '@/components/StatusBanner';
 import {TextAction} from '@/components/TextAction';
 import {useProgressMutation} from '@/hooks/useProgressMutation';
 import {RestoreSheet} from '@/modals/RestoreSheet/RestoreSheet';
-import {formatFileSize, isExportFileTooLarge} from '@/models/backupLimits';
+import {formatFileSize} from '@/models/backupLimits';
 import {normalizeRecoveryKey, RECOVERY_KEY_LENGTH} from '@/models/recoveryKey';
 import type {PickedFile} from '@/platform/files';
 import {getFailureReason} from '@/services/backup/failureReason';
@@ -68,7 +68,6 @@ export function KeyEntryStep({
       },
     }),
   );
-  const isTooLarge = isExportFileTooLarge(file.sizeBytes);
   return (
     <>
       {/* No page heading: the field must stay above the keyboard on a small phone. */}
@@ -84,9 +83,6 @@ export function KeyEntryStep({
             />
           }
         />
-        {isTooLarge && (
-          <StatusBanner tone="danger" message={FAILURE_MESSAGES.fileTooLarge} />
-        )}
         <View className="gap-1.5">
           <FormTextField
             control={control}
@@ -118,13 +114,9 @@ export function KeyEntryStep({
       </ScreenScrollView>
       <ScreenFooter>
         {isPending ? (
-          <BackupProgressBar progress={progress ?? {stage: 'decrypting'}} />
+          <BackupProgressBar operation="importPreview" progress={progress} />
         ) : (
-          <LabeledButton
-            label="Unlock file"
-            isDisabled={isTooLarge}
-            onPress={submitKey}
-          />
+          <LabeledButton label="Unlock file" onPress={submitKey} />
         )}
       </ScreenFooter>
       {data && <RestoreSheet key={submittedAt} initialPreview={data} />}

@@ -24,7 +24,7 @@ export function DownloadSheet({
       hasCloseButton={false}
       onClose={onCancel}>
       <ScreenFooter className="gap-4">
-        <BackupProgressBar progress={progress ?? {stage: 'downloading'}} />
+        <BackupProgressBar operation="snapshotPreview" progress={progress} />
         <LabeledButton label="Cancel" variant="secondary" onPress={onCancel} />
       </ScreenFooter>
     </ModalSheet>
