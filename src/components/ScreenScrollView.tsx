@@ -15,8 +15,6 @@ export function ScreenScrollView({
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      // A hardware keyboard can then scroll content that has no control in it.
-      tabIndex={0}
       contentContainerClassName={mergeClassNames(
         'px-gutter pb-4',
         contentContainerClassName,

@@ -2,8 +2,10 @@ import {useEffect} from 'react';
 import {AccessibilityInfo} from 'react-native';
 
 /** Has the screen reader speak `message` when it appears or changes. */
-export function useAnnouncement(message: string): void {
+export function useAnnouncement(message: string | null): void {
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
+    if (message) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
   }, [message]);
 }

@@ -1,5 +1,5 @@
 import {Portal} from '@gorhom/portal';
-import {useSetAtom} from 'jotai';
+import {useAtom} from 'jotai';
 import {useContext, useEffect, useId, type ReactElement} from 'react';
 import {BackHandler, Keyboard, Platform} from 'react-native';
 import {useDebounce} from 'use-debounce';
@@ -7,7 +7,7 @@ import {useDebounce} from 'use-debounce';
 import {MOTION_DURATION_MS} from '@/theme/tokens';
 
 import {SheetFrame, type SheetFrameProps} from './SheetFrame';
-import {OpenSheetCountContext} from './SheetHost';
+import {OpenSheetIdsContext} from './SheetHost';
 
 /**
  * A bottom sheet above the current screen. `children` mount when it opens and
@@ -16,9 +16,11 @@ import {OpenSheetCountContext} from './SheetHost';
  */
 export function ModalSheet(frameProps: SheetFrameProps): ReactElement | null {
   const {isOpen, onClose} = frameProps;
-  // The portal host renders an unkeyed list, so one sheet's removal would remount the next.
-  const sheetKey = useId();
-  const setOpenSheetCount = useSetAtom(useContext(OpenSheetCountContext));
+  const sheetId = useId();
+  const [openSheetIds, setOpenSheetIds] = useAtom(
+    useContext(OpenSheetIdsContext),
+  );
+  const isCovered = openSheetIds.slice(0, -1).includes(sheetId);
   const [wasRecentlyOpen] = useDebounce(isOpen, MOTION_DURATION_MS);
 
   useEffect(() => {
@@ -26,12 +28,12 @@ export function ModalSheet(frameProps: SheetFrameProps): ReactElement | null {
       return;
     }
     Keyboard.dismiss();
-    setOpenSheetCount(count => count + 1);
-    return () => setOpenSheetCount(count => count - 1);
-  }, [isOpen, setOpenSheetCount]);
+    setOpenSheetIds(ids => [...ids, sheetId]);
+    return () => setOpenSheetIds(ids => ids.filter(id => id !== sheetId));
+  }, [isOpen, sheetId, setOpenSheetIds]);
 
   useEffect(() => {
-    if (!isOpen || Platform.OS !== 'android') {
+    if (!isOpen || isCovered || Platform.OS !== 'android') {
       return;
     }
     const subscription = BackHandler.addEventListener(
@@ -42,14 +44,15 @@ export function ModalSheet(frameProps: SheetFrameProps): ReactElement | null {
       },
     );
     return () => subscription.remove();
-  }, [isOpen, onClose]);
+  }, [isOpen, isCovered, onClose]);
 
   if (!isOpen && !wasRecentlyOpen) {
     return null;
   }
+  // The portal host renders an unkeyed list, so one sheet's removal would remount the next.
   return (
     <Portal>
-      <SheetFrame key={sheetKey} {...frameProps} />
+      <SheetFrame key={sheetId} isCovered={isCovered} {...frameProps} />
     </Portal>
   );
 }

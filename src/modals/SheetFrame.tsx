@@ -8,6 +8,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {AppText} from '@/components/AppText';
 import {IconButton} from '@/components/IconButton';
 import {PressableSurface} from '@/components/PressableSurface';
+import {useAnnouncement} from '@/hooks/useAnnouncement';
 
 import {useSheetMotion} from './useSheetMotion';
 
@@ -33,8 +34,12 @@ export function SheetFrame({
   onClose,
   isFullHeight = false,
   hasCloseButton = true,
+  isCovered = false,
   children,
-}: SheetFrameProps): ReactElement {
+}: SheetFrameProps & {isCovered?: boolean}): ReactElement {
+  const isActive = isOpen && !isCovered;
+  // A phone's screen reader does not speak the label of a container.
+  useAnnouncement(isActive ? title : null);
   const insets = useSafeAreaInsets();
   const {backdropStyle, panelStyle, dragHandlers} = useSheetMotion(
     isOpen,
@@ -44,8 +49,8 @@ export function SheetFrame({
     <View
       role="dialog"
       aria-label={title}
-      aria-modal={isOpen}
-      aria-hidden={!isOpen}
+      aria-modal={isActive}
+      aria-hidden={!isActive}
       onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, styles.root, !isOpen && styles.closing]}>
       <KeyboardAvoidingView

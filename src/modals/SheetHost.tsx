@@ -1,5 +1,5 @@
 import {PortalProvider} from '@gorhom/portal';
-import {atom, useAtomValue, type PrimitiveAtom} from 'jotai';
+import {atom, useAtomValue} from 'jotai';
 import {
   createContext,
   useState,
@@ -8,10 +8,10 @@ import {
 } from 'react';
 import {View} from 'react-native';
 
-/** Holds the atom that counts the open sheets of the nearest `SheetHost`. */
-export const OpenSheetCountContext = createContext<PrimitiveAtom<number>>(
-  atom(0),
-);
+import {DoubleTapBlocker} from '@/components/DoubleTapBlocker';
+
+/** Holds the atom that lists the open sheets of the nearest `SheetHost`, the topmost last. */
+export const OpenSheetIdsContext = createContext(atom<string[]>([]));
 
 /**
  * Renders each descendant `ModalSheet` above `children`, and hides `children`
@@ -19,15 +19,19 @@ export const OpenSheetCountContext = createContext<PrimitiveAtom<number>>(
  * present one native modal while another is closing, and it would cover toasts.
  */
 export function SheetHost({children}: {children: ReactNode}): ReactElement {
-  const [openSheetCountAtom] = useState(() => atom(0));
-  const hasOpenSheet = useAtomValue(openSheetCountAtom) > 0;
+  const [openSheetIdsAtom] = useState(() => atom<string[]>([]));
+  const topSheetId = useAtomValue(openSheetIdsAtom).at(-1);
   return (
-    <OpenSheetCountContext value={openSheetCountAtom}>
+    <OpenSheetIdsContext value={openSheetIdsAtom}>
       <PortalProvider>
-        <View aria-hidden={hasOpenSheet} collapsable={false} className="flex-1">
+        <View
+          aria-hidden={topSheetId !== undefined}
+          collapsable={false}
+          className="flex-1">
           {children}
         </View>
       </PortalProvider>
-    </OpenSheetCountContext>
+      <DoubleTapBlocker key={topSheetId} />
+    </OpenSheetIdsContext>
   );
 }

@@ -21,15 +21,25 @@ import {SignInScreen} from '@/screens/SignInScreen/SignInScreen';
 import {StatePickerScreen} from '@/screens/StatePickerScreen/StatePickerScreen';
 
 import type {StackRoutes} from './routes';
+import {StackScreenLayout} from './StackScreenLayout';
 import {TabNavigator} from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
+
+function renderScreenLayout({
+  children,
+}: {
+  children: ReactElement;
+}): ReactElement {
+  return <StackScreenLayout>{children}</StackScreenLayout>;
+}
 
 export function StackNavigator(): ReactElement {
   const {safetyAcknowledged} = useSettings();
   const isMotionReduced = useReducedMotion();
   return (
     <Stack.Navigator
+      screenLayout={renderScreenLayout}
       screenOptions={{
         headerShown: false,
         // From iOS 26, a rightward drag of a map would otherwise go back.
