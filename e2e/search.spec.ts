@@ -88,3 +88,14 @@ test('a place added on the map opens without any request', async ({
   await expect(page.getByRole('heading', {name: 'Quarry gate'})).toBeVisible();
   expect(phone.apiRequests).toEqual([]);
 });
+
+test('a new query starts at the top of the list', async ({page, phone}) => {
+  await phone.openApp({settings: {selectedState: 'OH'}});
+  await page.getByLabel('Search an address').fill('200 Church St');
+  await page.getByText('Too many matches').waitFor();
+  await page.getByText('Add it myself').scrollIntoViewIfNeeded();
+
+  await page.getByLabel('Search an address').fill('100 Main St TX');
+
+  await expect(page.getByText('Searching Ohio only')).toBeInViewport();
+});

@@ -11,6 +11,12 @@ async function captureQuery(page, query, expectedText, sceneName) {
   await captureScene(page, `search-${sceneName}`);
 }
 
+test('no state', async ({page, phone}) => {
+  await phone.openApp();
+  await page.getByText('Where are you working?').waitFor();
+  await captureScene(page, 'search-no-state');
+});
+
 test('state picker', async ({page, phone}) => {
   await phone.openApp({settings: OHIO});
   await page.getByText('Find a stop in Ohio').waitFor();

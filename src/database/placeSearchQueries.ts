@@ -58,17 +58,3 @@ export async function searchSavedPlaces(
   }
   return looseMatches;
 }
-
-/** The saved places at one address, by name. */
-export function listSavedDoors(
-  executor: SqlExecutor,
-  providerRef: string,
-): Promise<PlaceSummary[]> {
-  return selectPlaceSummaries(executor, {
-    conditions: [
-      IS_ACTIVE_PLACE,
-      {sql: 'providerRef = ?', parameters: [providerRef]},
-    ],
-    order: {sql: 'nameSortKey, id'},
-  });
-}

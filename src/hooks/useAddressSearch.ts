@@ -2,7 +2,7 @@ import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 
 import {searchAddresses, type SearchResponse} from '@/api/searchApi';
 import {searchSavedPlaces} from '@/database/placeSearchQueries';
-import {findQueryProblem} from '@/models/addressQuery';
+import {findQueryProblem, haveCompatibleNumbers} from '@/models/addressQuery';
 import type {PlaceSummary} from '@/models/placeViews';
 import type {StateCode} from '@/models/usStates';
 
@@ -13,7 +13,7 @@ const RESULTS_STALE_TIME_MS = 60_000;
 
 /**
  * The provider's matches; null for a query that is never sent. The previous
- * response stays while the next one loads, but only within one state.
+ * response stays while the next one loads, unless it is for another state or door.
  */
 export function useProviderMatches(
   stateCode: StateCode | null,
@@ -21,7 +21,7 @@ export function useProviderMatches(
 ): UseQueryResult<SearchResponse | null> {
   const {apiClient} = useServiceContext();
   return useQuery({
-    queryKey: ['addressSearch', stateCode, query],
+    queryKey: ['addressSearch', stateCode, query] as const,
     queryFn: ({signal}) =>
       stateCode && !findQueryProblem(query)
         ? searchAddresses(apiClient, {stateCode, query, signal})
@@ -29,7 +29,10 @@ export function useProviderMatches(
     enabled: useIsOnline(),
     staleTime: RESULTS_STALE_TIME_MS,
     placeholderData: (previousResponse, previousQuery) =>
-      previousQuery?.queryKey[1] === stateCode ? previousResponse : undefined,
+      previousQuery?.queryKey[1] === stateCode &&
+      haveCompatibleNumbers(previousQuery.queryKey[2], query)
+        ? previousResponse
+        : undefined,
   });
 }
 

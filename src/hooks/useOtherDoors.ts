@@ -1,10 +1,11 @@
-import {useQuery} from '@tanstack/react-query';
+import {useQuery, type UseMutationResult} from '@tanstack/react-query';
 
 import {listOtherDoors} from '@/database/otherDoorsQuery';
 import type {PlaceSummary} from '@/models/placeViews';
 import type {PlaceAddress} from '@/models/savedPlace';
 
 import {useServiceContext} from './useServiceContext';
+import {useServiceMutation} from './useServiceMutation';
 
 export function useOtherDoors(address: PlaceAddress): PlaceSummary[] {
   const {database} = useServiceContext();
@@ -13,4 +14,15 @@ export function useOtherDoors(address: PlaceAddress): PlaceSummary[] {
     queryFn: () => listOtherDoors(database, address),
   });
   return data;
+}
+
+/** Reads the same list on request, for an address that is known only after a tap. */
+export function useOtherDoorsLookup(): UseMutationResult<
+  PlaceSummary[],
+  Error,
+  PlaceAddress
+> {
+  return useServiceMutation(({database}, address) =>
+    listOtherDoors(database, address),
+  );
 }

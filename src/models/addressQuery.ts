@@ -28,3 +28,17 @@ export function findQueryProblem(query: string): QueryProblem | null {
   }
   return characterCount < MIN_QUERY_LENGTH ? 'needsStreet' : null;
 }
+
+/**
+ * True if one query's numbers continue the other's, as they do during typing.
+ * Otherwise the house number or the unit was replaced, and it is another door.
+ */
+export function haveCompatibleNumbers(
+  firstQuery: string,
+  secondQuery: string,
+): boolean {
+  const [first = '', second = ''] = [firstQuery, secondQuery].map(query =>
+    query.match(/\d+/g)?.join(' '),
+  );
+  return first.startsWith(second) || second.startsWith(first);
+}

@@ -8,6 +8,8 @@ it.each([
   ['tx', ['TX']],
   [' OHIO ', ['OH']],
   ['D.C.', ['DC']],
+  ['Washington, D.C.', ['DC']],
+  ['washington', ['WA']],
   ['virg', ['VA', 'WV']],
   ['n dak', ['ND']],
   ['AR', ['AR', 'AZ']],

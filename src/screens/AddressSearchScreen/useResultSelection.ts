@@ -3,9 +3,8 @@ import {useState} from 'react';
 
 import type {SearchResult} from '@/api/searchApi';
 import {showToast} from '@/components/showToast';
-import {listSavedDoors} from '@/database/placeSearchQueries';
 import {useOpenPlace} from '@/hooks/useOpenPlace';
-import {useServiceMutation} from '@/hooks/useServiceMutation';
+import {useOtherDoorsLookup} from '@/hooks/useOtherDoors';
 import {findUnambiguousDoor} from '@/models/doorSelection';
 import type {PlaceSummary} from '@/models/placeViews';
 import type {PlaceAddress} from '@/models/savedPlace';
@@ -32,14 +31,29 @@ export function useResultSelection(
   const openPlace = useOpenPlace();
   const [doorChoice, setDoorChoice] = useState<DoorChoice | null>(null);
   const [isChoosingDoor, setIsChoosingDoor] = useState(false);
-  const doorLookup = useServiceMutation(({database}, result: SearchResult) =>
-    listSavedDoors(database, result.providerRef),
-  );
+  const doorLookup = useOtherDoorsLookup();
 
-  function openDoor(
-    savedDoors: PlaceSummary[],
-    {addressLine, city, postcode, lat, lon, providerRef}: SearchResult,
-  ): void {
+  function openDoor(savedDoors: PlaceSummary[], newDoor: PlaceAddress): void {
+    const door =
+      savedDoors.length === 0
+        ? newDoor
+        : findUnambiguousDoor(savedDoors, newDoor.unitNumber);
+    if (door) {
+      openPlace(door);
+    } else {
+      setDoorChoice({savedDoors, newDoor});
+      setIsChoosingDoor(true);
+    }
+  }
+
+  function selectResult({
+    addressLine,
+    city,
+    postcode,
+    lat,
+    lon,
+    providerRef,
+  }: SearchResult): void {
     const newDoor = {
       id: nanoid(),
       addressLine,
@@ -51,25 +65,14 @@ export function useResultSelection(
       addressLon: lon,
       providerRef,
     };
-    const door =
-      savedDoors.length === 0
-        ? newDoor
-        : findUnambiguousDoor(savedDoors, unitNumber);
-    if (door) {
-      openPlace(door);
-    } else {
-      setDoorChoice({savedDoors, newDoor});
-      setIsChoosingDoor(true);
-    }
+    doorLookup.mutate(newDoor, {
+      onSuccess: openDoor,
+      onError: () => showToast('Could not read your saved places. Try again.'),
+    });
   }
 
   return {
-    selectResult: result =>
-      doorLookup.mutate(result, {
-        onSuccess: openDoor,
-        onError: () =>
-          showToast('Could not read your saved places. Try again.'),
-      }),
+    selectResult,
     doorChoice,
     isChoosingDoor,
     closeDoorChoice: () => setIsChoosingDoor(false),

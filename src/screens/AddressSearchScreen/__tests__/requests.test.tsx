@@ -94,3 +94,17 @@ it('retries a failed search on request', async () => {
 
   expect(await screen.findByText('100 E Main St')).toBeOnTheScreen();
 });
+
+it.each(['200 Oak Ave', '100 Main St Apt 9'])(
+  'withdraws the results for another door while %j loads',
+  async nextQuery => {
+    const {api} = await renderSearch();
+    await typeQuery('100 Main St Apt 4');
+    await screen.findByText('100 E Main St');
+    api.onGet('/search').reply(() => new Promise(() => {}));
+
+    await typeQuery(nextQuery);
+
+    expect(screen.queryByText('100 E Main St')).toBeNull();
+  },
+);

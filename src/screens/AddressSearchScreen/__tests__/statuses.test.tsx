@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 
 import {
   buildResponse,
@@ -42,4 +43,16 @@ it('matches a saved place from the first character while offline', async () => {
   await typeQuery('q', 0);
 
   expect(await screen.findByText('Your saved places')).toBeOnTheScreen();
+});
+
+it('announces a search without a match', async () => {
+  await renderSearch({response: buildResponse({results: []})});
+  const announceSpy = jest
+    .spyOn(AccessibilityInfo, 'announceForAccessibility')
+    .mockClear();
+
+  await typeQuery('100 Main St');
+  await screen.findByText('No match in Ohio');
+
+  expect(announceSpy).toHaveBeenCalledWith('No match in Ohio');
 });

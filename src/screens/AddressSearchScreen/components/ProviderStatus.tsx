@@ -12,6 +12,7 @@ import {InfoRow, type InfoRowProps} from '@/components/InfoRow';
 import {LabeledButton} from '@/components/LabeledButton';
 import {SectionHeading} from '@/components/SectionHeading';
 import {SkeletonRow} from '@/components/SkeletonRow';
+import {useAnnouncement} from '@/hooks/useAnnouncement';
 import {MAX_QUERY_LENGTH} from '@/models/addressQuery';
 import {getStateName, type StateCode} from '@/models/usStates';
 
@@ -83,11 +84,12 @@ export function ProviderStatus({
 }: ProviderStatusProps): ReactElement {
   const stateName = getStateName(stateCode);
   const explanation = describeStatus(status, stateName);
+  useAnnouncement(explanation?.title ?? null);
   return (
     <>
       <SectionHeading title={`Addresses in ${stateName}`} />
       {explanation ? (
-        <View aria-live="polite" className="gap-4 pb-1 pt-3">
+        <View className="gap-4 pb-1 pt-3">
           <InfoRow {...explanation} />
           {(status === 'unreachable' || status === 'rateLimited') && (
             <LabeledButton label="Retry" icon={RotateCw} onPress={retry} />

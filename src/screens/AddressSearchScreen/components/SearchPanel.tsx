@@ -1,5 +1,5 @@
-import {useState, type ReactElement} from 'react';
-import {View} from 'react-native';
+import {useEffect, useRef, useState, type ReactElement} from 'react';
+import {View, type ScrollView} from 'react-native';
 
 import {ScreenScrollView} from '@/components/ScreenScrollView';
 import {ReadErrorBanner} from '@/components/StorageErrorBanner';
@@ -35,6 +35,7 @@ export function SearchPanel({
   query,
   search,
 }: SearchPanelProps): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
   const [expansion, setExpansion] = useState<{
     query: string;
     rowCount: number;
@@ -52,8 +53,13 @@ export function SearchPanel({
     savedMatches?.query === '' &&
     savedMatches.places.length === 0;
 
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({y: 0, animated: false});
+  }, [query]);
+
   return (
     <ScreenScrollView
+      ref={scrollViewRef}
       keyboardDismissMode="on-drag"
       contentContainerClassName="grow">
       <SearchBanners stateCode={stateCode} search={search} />

@@ -5,6 +5,7 @@ import type {ReactElement} from 'react';
 import {AppIcon} from '@/components/AppIcon';
 import {AppText} from '@/components/AppText';
 import {PressableSurface} from '@/components/PressableSurface';
+import {useIsCompactWindow} from '@/hooks/useIsCompactWindow';
 import {getStateName, type StateCode} from '@/models/usStates';
 import {mergeClassNames} from '@/theme/mergeClassNames';
 
@@ -17,6 +18,7 @@ export function StateButton({
   stateCode,
   onPress,
 }: StateButtonProps): ReactElement {
+  const isCompact = useIsCompactWindow();
   const stateName = stateCode && getStateName(stateCode);
   const color = stateName ? 'onFill' : 'primary';
   return (
@@ -24,11 +26,14 @@ export function StateButton({
       aria-label={stateName ? `State: ${stateName}` : 'Choose state'}
       onPress={onPress}
       className={mergeClassNames(
-        'min-h-12 shrink flex-row items-center gap-1.5 rounded-full px-4',
+        'min-h-12 shrink flex-row items-center gap-1.5 rounded-panel pl-4 pr-3',
         stateName ? 'bg-onFill/15' : 'bg-onFill',
       )}>
-      <AppIcon icon={MapIcon} color={color} size={18} />
-      <AppText color={color} numberOfLines={1} className="shrink font-semibold">
+      {!isCompact && <AppIcon icon={MapIcon} color={color} size={18} />}
+      <AppText
+        color={color}
+        maxFontSizeMultiplier={1.3}
+        className="shrink font-semibold">
         {stateName ?? 'Choose state'}
       </AppText>
       <AppIcon icon={ChevronDown} color={color} size={18} />
