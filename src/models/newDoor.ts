@@ -1,12 +1,11 @@
 import {z} from 'zod';
 
-import {addressPartSchema, MAX_PLACE_NAME_LENGTH} from './savedPlace';
-import {createTextSchema} from './text';
+import {addressPartSchema, optionalPlaceNameSchema} from './savedPlace';
 
 /** Another door at a saved address. Without a name or a unit, it would look like the first. */
 export const newDoorSchema = z
   .object({
-    customName: createTextSchema(MAX_PLACE_NAME_LENGTH),
+    customName: optionalPlaceNameSchema,
     unitNumber: addressPartSchema,
   })
   .refine(

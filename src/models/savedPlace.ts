@@ -10,10 +10,8 @@ export const DELETED_PLACE_RETENTION_DAYS = 30;
 const MAX_ADDRESS_PART_LENGTH = 200;
 
 export const placeIdSchema = z.string().regex(/^[\w-]{1,64}$/);
-export const placeNameSchema = createTextSchema(MAX_PLACE_NAME_LENGTH).min(
-  1,
-  'Enter a name.',
-);
+export const optionalPlaceNameSchema = createTextSchema(MAX_PLACE_NAME_LENGTH);
+export const placeNameSchema = optionalPlaceNameSchema.min(1, 'Enter a name.');
 export const addressPartSchema = createTextSchema(MAX_ADDRESS_PART_LENGTH);
 
 const placeAddressSchema = z.object({

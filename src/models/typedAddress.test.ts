@@ -1,6 +1,12 @@
 import {parseTypedAddress} from './typedAddress';
 
-const EMPTY_FIELDS = {addressLine: '', unitNumber: '', city: '', postcode: ''};
+const EMPTY_FIELDS = {
+  addressLine: '',
+  unitNumber: '',
+  city: '',
+  postcode: '',
+  customName: '',
+};
 
 it.each([
   ['', {}],
@@ -33,6 +39,22 @@ it.each([
       postcode: '45385',
     },
   ],
+  ['7 County Road 12 Marfa', {addressLine: '7 County Road 12', city: 'Marfa'}],
+  ['1 N Court St Athens', {addressLine: '1 N Court St', city: 'Athens'}],
+  ['1 E St Clair Ave', {addressLine: '1 E St Clair Ave'}],
+  ['1 Old Court Rd Xenia', {addressLine: '1 Old Court Rd', city: 'Xenia'}],
+  ['1 Main St St Louis', {addressLine: '1 Main St', city: 'St Louis'}],
+  [
+    '1 Oak Ct Suite 12345',
+    {addressLine: '1 Oak Ct', unitNumber: 'Suite 12345'},
+  ],
+  ['Apt 4, 1 Oak Ct', {addressLine: '1 Oak Ct', unitNumber: 'Apt 4'}],
+  [
+    'Acme, Inc, 9 Broadway',
+    {addressLine: '9 Broadway', customName: 'Acme, Inc'},
+  ],
+  ['Acme 9 Depot Rd', {addressLine: '9 Depot Rd', customName: 'Acme'}],
+  ['Highway 61 North', {addressLine: 'Highway 61 North'}],
 ])('splits %j into form fields', (query, expected) => {
   expect(parseTypedAddress(query)).toEqual({...EMPTY_FIELDS, ...expected});
 });

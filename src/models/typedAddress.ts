@@ -1,6 +1,6 @@
 import {z} from 'zod';
 
-import {addressPartSchema} from './savedPlace';
+import {addressPartSchema, optionalPlaceNameSchema} from './savedPlace';
 import {getStateName, STATE_CODES} from './usStates';
 
 const STATE_NAMES = STATE_CODES.map(getStateName).join('|');
@@ -17,8 +17,17 @@ const STATE_AFTER_CITY = new RegExp(
 );
 const UNIT =
   /(?:\b(?:apartment|apt|bldg|building|floor|lot|room|rm|ste|suite|unit)\b[\s.#]*|#\s*)(?:[a-z]?-?\d[\w-]*|[a-z]\b)/i;
+const DIRECTION = '(?:[ns][ew]?|[ew])\\b\\.?';
+const STREET_TYPE = `(?:${STREET_TYPES})\\b\\.?`;
+// A second "St" starts the city, as in "100 Main St St Louis".
+const STREET_ENDING = `${STREET_TYPE}(?: (?!st\\b)${STREET_TYPE})?(?: \\d+\\b)?(?: ${DIRECTION})?`;
 const STREET_THEN_CITY = new RegExp(
-  `^(\\S+ .+? (?:${STREET_TYPES})\\b\\.?(?: (?:[ns][ew]?|[ew])\\b\\.?)?)(.*)$`,
+  `^(\\S+ (?:${DIRECTION} )?.+? ${STREET_ENDING})(.*)$`,
+  'i',
+);
+// Text before a house number and a street: "Acme Supply, 9 Depot Rd".
+const LEADING_NAME = new RegExp(
+  `^\\D+?(?:, (?=\\d\\S* [a-z])| (?=\\d[^,]* [^,]+ ${STREET_TYPE}))`,
   'i',
 );
 
@@ -31,6 +40,7 @@ export const typedAddressSchema = z.object({
     .string()
     .trim()
     .regex(/^(\d{5}(-?\d{4})?)?$/, 'Enter 5 digits, or leave it empty.'),
+  customName: optionalPlaceNameSchema,
 });
 
 export type TypedAddress = z.infer<typeof typedAddressSchema>;
@@ -58,14 +68,18 @@ export function removeCountryAndPostcode(query: string): string {
  * its state. It works offline, and the user reviews the result.
  */
 export function parseTypedAddress(query: string): TypedAddress {
+  const queryWithoutUnit = trimSeparators(removeUnit(query)).replace(
+    TRAILING_COUNTRY,
+    '',
+  );
   const [street = '', ...cityParts] = splitStreetFromCity(
-    removeUnit(removeCountryAndPostcode(query)),
+    queryWithoutUnit.replace(LEADING_NAME, '').replace(TRAILING_POSTCODE, ''),
   );
   return {
     addressLine: trimSeparators(street),
     unitNumber: UNIT.exec(query)?.[0] ?? '',
     city: trimSeparators(cityParts.join(',')).replace(STATE_AFTER_CITY, ''),
-    postcode:
-      TRAILING_POSTCODE.exec(query.replace(TRAILING_COUNTRY, ''))?.[1] ?? '',
+    postcode: TRAILING_POSTCODE.exec(queryWithoutUnit)?.[1] ?? '',
+    customName: trimSeparators(LEADING_NAME.exec(queryWithoutUnit)?.[0] ?? ''),
   };
 }

@@ -1,8 +1,10 @@
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {formatCoordinates} from '@/models/coordinates';
 
+import {AppIcon} from '../AppIcon';
 import {AppText} from '../AppText';
 import {AddressMarker} from './AddressMarker';
 import type {PinPickerController} from './usePinPicker';
@@ -13,27 +15,27 @@ export function LocationOnlyNotice({
 }: {
   picker: PinPickerController;
 }): ReactElement {
-  const title = picker.display.isFallback
-    ? 'Map unavailable'
-    : 'No position yet';
   return (
-    <View className="flex-1 items-center justify-center px-16 pb-14">
-      <AddressMarker />
+    <View className="flex-1 items-center justify-center px-16">
+      {picker.hasMoved ? (
+        <AddressMarker />
+      ) : (
+        <AppIcon icon={MapPinOff} color="textSecondary" size={30} />
+      )}
       <AppText
         variant="headline"
         maxFontSizeMultiplier={1.3}
-        className="pt-1 text-center">
-        {picker.hasMoved ? 'Position set' : title}
-      </AppText>
-      <AppText
-        variant="caption"
-        color="textSecondary"
-        maxFontSizeMultiplier={1.3}
         className="text-center">
-        {picker.hasMoved
-          ? formatCoordinates(picker.coordinates)
-          : 'Use your location while you are at the building.'}
+        {picker.hasMoved ? 'Position set' : 'Map unavailable'}
       </AppText>
+      {picker.hasMoved && (
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={1.3}>
+          {formatCoordinates(picker.coordinates)}
+        </AppText>
+      )}
     </View>
   );
 }

@@ -6,6 +6,8 @@ import type {PinPickerController} from '@/components/map/usePinPicker';
 import {showToast} from '@/components/showToast';
 import {useOpenPlace} from '@/hooks/useOpenPlace';
 import {useServiceMutation} from '@/hooks/useServiceMutation';
+import type {Coordinates} from '@/models/coordinates';
+import {isSamePosition} from '@/models/geometry';
 import type {PlaceAddress} from '@/models/savedPlace';
 import type {StackRoutes} from '@/navigation/routes';
 import {savePlace} from '@/services/placeService';
@@ -17,7 +19,7 @@ interface PlaceCreation {
   hasSaveFailed: boolean;
 }
 
-/** Saves a typed address at the picker's position, then opens it in place of the form. */
+/** Saves a typed address at the picker's position, then replaces the form with its Place Detail. */
 export function usePlaceCreation(
   {stateCode, typedAddress}: StackRoutes['AddPlacePosition'],
   picker: PinPickerController,
@@ -25,7 +27,8 @@ export function usePlaceCreation(
   const navigation = useNavigation();
   const openPlace = useOpenPlace();
   const [placeId] = useState(() => nanoid());
-  const [wasPositionMissing, setWasPositionMissing] = useState(false);
+  const [refusedCoordinates, setRefusedCoordinates] =
+    useState<Coordinates | null>(null);
   const saveMutation = useServiceMutation(savePlace, {
     onSuccess: (_, {address}) => {
       navigation.dispatch(StackActions.popToTop());
@@ -36,12 +39,13 @@ export function usePlaceCreation(
 
   async function createPlace(): Promise<void> {
     const {coordinates, isPositioned} = await picker.readPosition();
-    setWasPositionMissing(!isPositioned);
+    setRefusedCoordinates(isPositioned ? null : coordinates);
     if (!isPositioned) {
       return;
     }
+    const {customName, ...addressParts} = typedAddress;
     const address: PlaceAddress = {
-      ...typedAddress,
+      ...addressParts,
       id: placeId,
       unitNumber: typedAddress.unitNumber || null,
       postcode: typedAddress.postcode || null,
@@ -50,14 +54,17 @@ export function usePlaceCreation(
       addressLon: coordinates.lon,
       providerRef: null,
     };
-    saveMutation.mutate({address});
+    saveMutation.mutate({
+      address,
+      changes: customName ? {customName} : undefined,
+    });
   }
 
   return {
     createPlace,
     isPositionMissing:
-      wasPositionMissing &&
-      picker.currentPosition.outcome?.status !== 'available',
+      refusedCoordinates !== null &&
+      isSamePosition(refusedCoordinates, picker.coordinates),
     isSaving: saveMutation.isPending || saveMutation.isSuccess,
     hasSaveFailed: saveMutation.isError,
   };

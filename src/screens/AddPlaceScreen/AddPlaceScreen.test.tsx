@@ -99,3 +99,36 @@ it('reports a failed write', async () => {
 
   expect(await screen.findByText(/^Could not save/)).toBeOnTheScreen();
 });
+
+it('saves the place under a typed name', async () => {
+  await openForm();
+  fireEvent.changeText(screen.getByLabelText('Name (optional)'), 'Acme');
+
+  await saveAtCurrentLocation();
+
+  expect(await screen.findByRole('heading', {name: 'Acme'})).toBeOnTheScreen();
+});
+
+it('stops asking for a position once an imprecise one is accepted', async () => {
+  const {fakes} = await openForm('no-key');
+  fakes.location.mode = 'imprecise';
+  await pressButton('Next: set its position');
+  await pressButton('Save place');
+  await screen.findByText(/^It needs a position/);
+
+  await pressButton('Use my location');
+  await pressButton('Use anyway');
+
+  await screen.findByText('Position set');
+  expect(screen.queryByText(/^It needs a position/)).toBeNull();
+});
+
+it('offers no diagram, because there is no address marker yet', async () => {
+  await openForm();
+
+  await pressButton('Next: set its position');
+  fireEvent.press(await screen.findByLabelText('Show map'));
+
+  await screen.findByLabelText('Show satellite view');
+  expect(screen.queryByLabelText('Show diagram')).toBeNull();
+});

@@ -4,12 +4,12 @@ import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {Keyboard, View} from 'react-native';
 
+import {AddPlaceHeader} from '@/components/AddPlaceHeader';
 import {AppText} from '@/components/AppText';
 import {FormTextField} from '@/components/FormTextField';
 import {LabeledButton} from '@/components/LabeledButton';
 import {ScreenContainer} from '@/components/ScreenContainer';
 import {ScreenFooter} from '@/components/ScreenFooter';
-import {ScreenHeader} from '@/components/ScreenHeader';
 import {ScreenScrollView} from '@/components/ScreenScrollView';
 import {DiscardChangesGuard} from '@/modals/DiscardChangesGuard';
 import {parseTypedAddress, typedAddressSchema} from '@/models/typedAddress';
@@ -31,6 +31,11 @@ const FIELDS = [
   },
   {name: 'city', label: 'City (optional)'},
   {name: 'postcode', label: 'ZIP (optional)', inputMode: 'numeric'},
+  {
+    name: 'customName',
+    label: 'Name (optional)',
+    placeholder: 'Business or customer',
+  },
 ] as const;
 
 export function AddPlaceScreen({
@@ -56,17 +61,14 @@ export function AddPlaceScreen({
 
   return (
     <ScreenContainer>
-      <ScreenHeader title="Add a place" isModal />
+      <AddPlaceHeader stepNumber={1} />
       <ScreenScrollView
         contentContainerClassName="gap-4 pt-2"
         {...scrollViewProps}>
         <View className="gap-1">
-          <AppText variant="label" color="textSecondary">
-            Step 1 of 2
-          </AppText>
           <AppText
             role="heading"
-            variant="display">{`Address in ${getStateName(stateCode)}`}</AppText>
+            variant="title">{`Address in ${getStateName(stateCode)}`}</AppText>
           <AppText color="textSecondary">
             A place you add is yours alone. It is not looked up or shared.
           </AppText>

@@ -1,16 +1,16 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
+import {AddPlaceHeader} from '@/components/AddPlaceHeader';
 import {AppText} from '@/components/AppText';
+import {FieldError} from '@/components/FieldError';
 import {LabeledButton} from '@/components/LabeledButton';
 import {PinPicker} from '@/components/map/PinPicker';
 import {PositionStatusBanner} from '@/components/map/PositionStatusBanner';
 import {usePinPicker} from '@/components/map/usePinPicker';
 import {ScreenContainer} from '@/components/ScreenContainer';
 import {ScreenFooter} from '@/components/ScreenFooter';
-import {ScreenHeader} from '@/components/ScreenHeader';
 import {ScreenScrollView} from '@/components/ScreenScrollView';
-import {StatusBanner} from '@/components/StatusBanner';
 import {SaveErrorBanner} from '@/components/StorageErrorBanner';
 import {formatFullAddress} from '@/models/addressFormats';
 import type {StackRoutes} from '@/navigation/routes';
@@ -19,16 +19,18 @@ import {RADII} from '@/theme/tokens';
 
 import {usePlaceCreation} from '../usePlaceCreation';
 
+// Both take two lines: a change of height would shift the map during a drag.
 const MAP_TEXT = {
   instruction:
     'Zoom in and drag the map to the building, or use your location.',
   missingPosition:
-    'It needs a position. Zoom in to the building and drag the map, or use your location.',
+    'It needs a position. Zoom in and drag the map, or use your location.',
 };
 const NO_MAP_TEXT = {
-  instruction: 'Without the map, use your location to position it.',
+  instruction:
+    'Without the map, use your location while you are at the building.',
   missingPosition:
-    'It needs a position, from your location or from the map. The address you typed is kept.',
+    'It needs a position from your location or the map. Your address is kept.',
 };
 
 type PositionEditorProps = StackRoutes['AddPlacePosition'] & {
@@ -48,14 +50,7 @@ export function PositionEditor({
   const text = picker.display.isDiagramVisible ? NO_MAP_TEXT : MAP_TEXT;
   return (
     <ScreenContainer>
-      <ScreenHeader
-        title="Add a place"
-        accessory={
-          <AppText variant="label" color="textSecondary">
-            Step 2 of 2
-          </AppText>
-        }
-      />
+      <AddPlaceHeader stepNumber={2} />
       <PinPicker
         picker={picker}
         bottomInset={RADII.panel}
@@ -64,17 +59,16 @@ export function PositionEditor({
           <PositionStatusBanner picker={picker} />
         </View>
       </PinPicker>
-      <View className="max-h-[55%] rounded-t-panel bg-surface pt-gutter">
+      <View className="max-h-[40%] rounded-t-panel bg-surface pt-gutter">
         <ScreenScrollView contentContainerClassName="pb-2">
-          <AppText variant="headline" numberOfLines={2}>
+          <AppText
+            variant="headline"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.3}>
             {formatFullAddress({...typedAddress, stateCode})}
           </AppText>
           {creation.isPositionMissing ? (
-            <StatusBanner
-              tone="warning"
-              message={text.missingPosition}
-              className="mt-2"
-            />
+            <FieldError message={text.missingPosition} />
           ) : (
             <AppText variant="caption" color="textSecondary">
               {text.instruction}
