@@ -17,6 +17,7 @@ export function CharacterCounter({
   const isOverLimit = characterCount > maxCharacterCount;
   return (
     <AppText
+      maxFontSizeMultiplier={1.3}
       variant={isOverLimit ? 'label' : 'caption'}
       color={isOverLimit ? 'danger' : 'textSecondary'}>
       {`${formatNumber(characterCount)} / ${formatNumber(maxCharacterCount)}`}

@@ -7,7 +7,7 @@ import {IconTile} from './IconTile';
 import type {Tone} from './tones';
 
 export interface InfoRowProps {
-  icon: LucideIcon;
+  icon?: LucideIcon;
   title: string;
   description: string;
   tone?: Tone;
@@ -22,7 +22,7 @@ export function InfoRow({
 }: InfoRowProps): ReactElement {
   return (
     <View className="flex-row gap-3">
-      <IconTile icon={icon} tone={tone} />
+      {icon && <IconTile icon={icon} tone={tone} />}
       <View className="flex-1">
         <AppText variant="headline">{title}</AppText>
         <AppText variant="caption" color="textSecondary">

@@ -28,7 +28,11 @@ export function InlineTag({
         className,
       )}>
       <AppIcon icon={icon} color={color} size={13} />
-      <AppText variant="footnote" color={color} className="shrink">
+      <AppText
+        variant="footnote"
+        color={color}
+        maxFontSizeMultiplier={1.5}
+        className="shrink">
         {label}
       </AppText>
     </View>

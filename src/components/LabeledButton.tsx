@@ -6,7 +6,7 @@ import {mergeClassNames} from '@/theme/mergeClassNames';
 import {useThemeColors} from '@/theme/useTheme';
 
 import {AppIcon} from './AppIcon';
-import {AppText, type TextColor} from './AppText';
+import {AppText, MAX_FONT_SCALE, type TextColor} from './AppText';
 import {PressableSurface} from './PressableSurface';
 
 const VARIANT_STYLES = {
@@ -30,6 +30,7 @@ export interface LabeledButtonProps {
   /** Shows a spinner and ignores presses. */
   isLoading?: boolean;
   isDisabled?: boolean;
+  maxFontSizeMultiplier?: number;
   className?: string;
 }
 
@@ -42,6 +43,7 @@ export function LabeledButton({
   isCompact = false,
   isLoading = false,
   isDisabled = false,
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
   className,
 }: LabeledButtonProps): ReactElement {
   const colors = useThemeColors();
@@ -66,6 +68,7 @@ export function LabeledButton({
       <AppText
         variant={isCompact ? 'label' : 'headline'}
         color={color}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         className="shrink text-center">
         {label}
       </AppText>

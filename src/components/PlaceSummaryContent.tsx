@@ -2,7 +2,7 @@ import {compact} from 'es-toolkit';
 import Building2 from 'lucide-react-native/icons/building-2';
 import Star from 'lucide-react-native/icons/star';
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
 import {formatShortAddress} from '@/models/addressFormats';
 import type {PlaceSummary} from '@/models/placeViews';
@@ -11,6 +11,9 @@ import {AppIcon} from './AppIcon';
 import {AppText} from './AppText';
 import {LAYER_ICONS} from './EntrancePin';
 import {IconTile} from './IconTile';
+
+// Above this scale, one line beside the icon holds too little of a name or an address.
+const MAX_SINGLE_LINE_FONT_SCALE = 1.3;
 
 interface PlaceSummaryContentProps {
   place: PlaceSummary;
@@ -23,22 +26,30 @@ export function PlaceSummaryContent({
   place,
   trailingText,
 }: PlaceSummaryContentProps): ReactElement {
+  const isTextLarge =
+    useWindowDimensions().fontScale > MAX_SINGLE_LINE_FONT_SCALE;
+  const lineCount = isTextLarge ? 2 : 1;
   const detailText = compact([place.entranceLabel, place.noteExcerpt])
     .join(' · ')
     .replace(/\s+/g, ' ');
   return (
     <View className="flex-row gap-3 border-b border-border py-3">
-      <View className="pt-0.5">
-        {place.hasEntrance ? (
-          <IconTile icon={LAYER_ICONS.personal} tone="personal" />
-        ) : (
-          <IconTile icon={Building2} tone="neutral" />
-        )}
-      </View>
+      {!isTextLarge && (
+        <View className="pt-0.5">
+          {place.hasEntrance ? (
+            <IconTile icon={LAYER_ICONS.personal} tone="personal" />
+          ) : (
+            <IconTile icon={Building2} tone="neutral" />
+          )}
+        </View>
+      )}
       <View className="flex-1">
         <View className="flex-row items-center gap-3">
           <View className="flex-1 flex-row items-center gap-1.5">
-            <AppText variant="headline" numberOfLines={1} className="shrink">
+            <AppText
+              variant="headline"
+              numberOfLines={lineCount}
+              className="shrink">
               {place.customName}
             </AppText>
             {place.favorite && (
@@ -56,7 +67,10 @@ export function PlaceSummaryContent({
             </AppText>
           ) : null}
         </View>
-        <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          numberOfLines={lineCount}>
           {formatShortAddress(place)}
         </AppText>
         {detailText ? (

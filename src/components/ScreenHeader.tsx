@@ -27,7 +27,11 @@ export function ScreenHeader({
         label={isModal ? 'Close' : 'Back'}
         onPress={navigation.goBack}
       />
-      <AppText role="heading" variant="headline" className="flex-1">
+      <AppText
+        role="heading"
+        variant="headline"
+        maxFontSizeMultiplier={1.5}
+        className="flex-1">
         {title}
       </AppText>
       {accessory}

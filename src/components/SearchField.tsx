@@ -45,6 +45,7 @@ export function SearchField({
         aria-label={label}
         aria-disabled={isLocked}
         editable={!isLocked}
+        maxFontSizeMultiplier={1.5}
         autoCorrect={false}
         enterKeyHint="search"
         placeholderTextColor={colors[hintColor]}

@@ -7,7 +7,7 @@ import {useAnnouncement} from '@/hooks/useAnnouncement';
 import {mergeClassNames} from '@/theme/mergeClassNames';
 
 import {AppIcon} from './AppIcon';
-import {AppText} from './AppText';
+import {AppText, MAX_FONT_SCALE} from './AppText';
 import {TextAction, type TextActionProps} from './TextAction';
 import {TONE_STYLES, type Tone} from './tones';
 
@@ -16,6 +16,8 @@ interface StatusBannerProps {
   message: string;
   icon?: LucideIcon;
   action?: Pick<TextActionProps, 'label' | 'onPress'>;
+  /** Omits the icon and limits the text size, so that it covers little of a map. */
+  isCompact?: boolean;
   className?: string;
 }
 
@@ -24,10 +26,12 @@ export function StatusBanner({
   message,
   icon = CircleAlert,
   action,
+  isCompact = false,
   className,
 }: StatusBannerProps): ReactElement {
   useAnnouncement(message);
   const {color, className: toneClassName} = TONE_STYLES[tone];
+  const maxFontSizeMultiplier = isCompact ? 1.15 : MAX_FONT_SCALE;
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
@@ -37,12 +41,22 @@ export function StatusBanner({
         className,
       )}>
       <View className="flex-1 flex-row gap-2.5">
-        <AppIcon icon={icon} color={color} size={20} />
-        <AppText variant="caption" color={color} className="flex-1 font-medium">
+        {!isCompact && <AppIcon icon={icon} color={color} size={20} />}
+        <AppText
+          variant="caption"
+          color={color}
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
+          className="flex-1 font-medium">
           {message}
         </AppText>
       </View>
-      {action && <TextAction color={color} {...action} />}
+      {action && (
+        <TextAction
+          color={color}
+          maxFontSizeMultiplier={isCompact ? 1 : undefined}
+          {...action}
+        />
+      )}
     </View>
   );
 }

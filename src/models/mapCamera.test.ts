@@ -14,7 +14,7 @@ const ADDRESS = {lat: 40, lon: -83};
 const VIEWPORT = {
   width: 400,
   height: 360,
-  padding: {top: 160, bottom: 60, horizontal: 100},
+  padding: {top: 160, bottom: 60, left: 80, right: 120},
 };
 
 it('converts an offset to coordinates and back', () => {
@@ -34,7 +34,7 @@ describe('fitCamera', () => {
 
     expect(camera.zoom).toBe(18);
     expect(projectToOffset(ADDRESS, camera)).toEqual({
-      x: expect.closeTo(0),
+      x: expect.closeTo(-20),
       y: expect.closeTo(50),
     });
   });
@@ -50,7 +50,8 @@ describe('fitCamera', () => {
 
         for (const coordinates of [ADDRESS, pin]) {
           const {x, y} = projectToOffset(coordinates, camera);
-          expect(Math.abs(x)).toBeLessThan(100.01);
+          expect(x).toBeGreaterThan(-120.01);
+          expect(x).toBeLessThan(80.01);
           expect(y).toBeGreaterThan(-20.01);
           expect(y).toBeLessThan(120.01);
         }

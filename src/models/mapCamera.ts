@@ -20,7 +20,7 @@ export interface Size {
 
 export interface Viewport extends Size {
   /** The edges, in dp, that framed coordinates stay out of. */
-  padding: {top: number; bottom: number; horizontal: number};
+  padding: {top: number; bottom: number; left: number; right: number};
 }
 
 /** The position of `coordinates` relative to the center of the view. */
@@ -50,7 +50,7 @@ export function fitCamera(
 ): MapCamera {
   const span = projectToOffset(end, {center: start, zoom: 0});
   const frameWidth = Math.max(
-    width - 2 * padding.horizontal,
+    width - padding.left - padding.right,
     MIN_FRAME_SIZE_DP,
   );
   const frameHeight = Math.max(
@@ -64,7 +64,7 @@ export function fitCamera(
   );
   const zoom = Math.log2(scale);
   const centerOffset = {
-    x: (span.x * scale) / 2,
+    x: (span.x * scale + padding.right - padding.left) / 2,
     y: (span.y * scale + padding.bottom - padding.top) / 2,
   };
   return {center: unprojectOffset(centerOffset, {center: start, zoom}), zoom};

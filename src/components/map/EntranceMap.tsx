@@ -29,6 +29,8 @@ export function EntranceMap({
       {display.hasMap && (
         <View
           aria-hidden={display.isDiagramVisible}
+          // A change of `aria-hidden` would otherwise reparent the map, which Android then rebuilds.
+          collapsable={false}
           className="absolute inset-0 bg-surfaceMuted">
           <MapCanvas
             isSatellite={isSatelliteEnabled}

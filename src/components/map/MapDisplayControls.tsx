@@ -19,12 +19,15 @@ import type {MapDisplay} from './useMapDisplay';
 
 interface MapDisplayControlsProps {
   display: MapDisplay;
+  /** False without an address to measure from. The switch then only leads back to the map. */
+  hasDiagram?: boolean;
   isHorizontal?: boolean;
 }
 
 /** The satellite toggle, or the diagram's north arrow, and the map and diagram switch. */
 export function MapDisplayControls({
   display,
+  hasDiagram = true,
   isHorizontal = false,
 }: MapDisplayControlsProps): ReactElement {
   const {isSatelliteEnabled} = useSettings();
@@ -38,7 +41,7 @@ export function MapDisplayControls({
         'items-center gap-2 self-end',
         isHorizontal && 'flex-row',
       )}>
-      {display.isDiagramVisible ? (
+      {display.isDiagramVisible && hasDiagram && (
         <View aria-hidden className="w-12 items-center">
           <AppIcon
             icon={Navigation2}
@@ -46,11 +49,15 @@ export function MapDisplayControls({
             size={18}
             isFilled
           />
-          <AppText variant="footnote" color="textSecondary">
+          <AppText
+            variant="footnote"
+            color="textSecondary"
+            maxFontSizeMultiplier={1.3}>
             N
           </AppText>
         </View>
-      ) : (
+      )}
+      {!display.isDiagramVisible && (
         <IconButton
           isFloating
           icon={Layers}
@@ -64,7 +71,7 @@ export function MapDisplayControls({
           }
         />
       )}
-      {display.hasMap && (
+      {display.hasMap && (hasDiagram || display.isDiagramVisible) && (
         <IconButton
           isFloating
           icon={display.isDiagramVisible ? MapIcon : Compass}

@@ -26,7 +26,7 @@ import type {PinPickerController} from './usePinPicker';
 
 const CENTER_PIN_WIDTH = 55;
 const CONTROL_ROW_HEIGHT = 56;
-const DIAGRAM_PADDING = {bottom: 108, horizontal: 88};
+const DIAGRAM_PADDING = {top: 20, bottom: 108, horizontal: 88};
 // A narrower row cannot hold the step buttons and the locate button's label.
 const MIN_FULL_CONTROL_ROW_WIDTH = 372;
 
@@ -67,9 +67,10 @@ export function PinPicker({
   const availableRowCount =
     (size.height - topInset - bottomInset) / CONTROL_ROW_HEIGHT;
   const padding = {
-    top: topInset + PIN_MARKER_HEIGHT + 8,
+    top: topInset + PIN_MARKER_HEIGHT + DIAGRAM_PADDING.top,
     bottom: bottomInset + DIAGRAM_PADDING.bottom,
-    horizontal: DIAGRAM_PADDING.horizontal,
+    left: DIAGRAM_PADDING.horizontal,
+    right: DIAGRAM_PADDING.horizontal,
   };
 
   return (
@@ -120,6 +121,7 @@ export function PinPicker({
         {availableRowCount >= 2 && (
           <MapDisplayControls
             display={display}
+            hasDiagram={entrance !== undefined}
             isHorizontal={availableRowCount < 3}
           />
         )}

@@ -3,6 +3,7 @@ import LocateOff from 'lucide-react-native/icons/locate-off';
 import type {ReactElement} from 'react';
 import {match} from 'ts-pattern';
 
+import {useIsCompactWindow} from '@/hooks/useIsCompactWindow';
 import {formatDistance} from '@/models/geometry';
 
 import {StatusBanner} from '../StatusBanner';
@@ -14,13 +15,15 @@ export function PositionStatusBanner({
 }: {
   picker: PinPickerController;
 }): ReactElement | null {
-  const alternative = picker.display.isDiagramVisible
-    ? ''
-    : ', or drag the map';
+  // In a compact window, a third line would cover the pin.
+  const isCompact = useIsCompactWindow();
+  const alternative =
+    isCompact || picker.display.isDiagramVisible ? '' : ', or drag the map';
   return match(picker.currentPosition.outcome)
     .with(undefined, () => null)
     .with({status: 'available'}, ({accuracyMeters}) => (
       <StatusBanner
+        isCompact={isCompact}
         tone="success"
         icon={LocateFixed}
         message={`At your location, within ${formatDistance(accuracyMeters)}.`}
@@ -28,8 +31,9 @@ export function PositionStatusBanner({
     ))
     .with({status: 'imprecise'}, ({accuracyMeters, coordinates}) => (
       <StatusBanner
+        isCompact={isCompact}
         tone="warning"
-        message={`Your location may be ${formatDistance(accuracyMeters)} off.`}
+        message={`Location may be ${formatDistance(accuracyMeters)} off.`}
         action={{
           label: 'Use anyway',
           onPress: () => picker.movePinTo(coordinates),
@@ -38,6 +42,7 @@ export function PositionStatusBanner({
     ))
     .with({status: 'denied'}, () => (
       <StatusBanner
+        isCompact={isCompact}
         tone="warning"
         icon={LocateOff}
         message={`Location access is off. Allow it in phone settings${alternative}.`}
@@ -45,9 +50,10 @@ export function PositionStatusBanner({
     ))
     .with({status: 'unavailable'}, () => (
       <StatusBanner
+        isCompact={isCompact}
         tone="warning"
         icon={LocateOff}
-        message={`Could not find your location. Check that it is turned on${alternative}.`}
+        message={`No location found. Check that it is turned on${alternative}.`}
       />
     ))
     .exhaustive();

@@ -6,7 +6,7 @@ const ADDRESS = {lat: 40, lon: -83};
 const VIEWPORT = {
   width: 400,
   height: 400,
-  padding: {top: 100, bottom: 100, horizontal: 100},
+  padding: {top: 100, bottom: 100, left: 100, right: 100},
 };
 
 it.each([

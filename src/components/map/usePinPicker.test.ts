@@ -17,11 +17,12 @@ const DOOR = {lat: 40.0004, lon: -83};
 async function renderPicker(initialZoom = 18) {
   const {context, fakes} = await createTestContext();
   const camera = {center: START, zoom: initialZoom};
+  const getCamera = jest.fn(async () => ({...camera}));
   const moveCamera = jest.fn();
   const picker = renderServiceHook(context, () => {
     const controller = usePinPicker({initialCoordinates: START, initialZoom});
     useImperativeHandle(controller.canvasProps.ref, () => ({
-      getCamera: async () => ({...camera}),
+      getCamera,
       moveCamera,
     }));
     return controller;
@@ -36,13 +37,29 @@ async function renderPicker(initialZoom = 18) {
     return act(() => picker.current.readPosition());
   }
 
-  return {picker, camera, moveCamera, fakes, reportCenter, readPosition};
+  return {
+    picker,
+    camera,
+    getCamera,
+    moveCamera,
+    fakes,
+    reportCenter,
+    readPosition,
+  };
 }
 
 it('reads the camera, which is ahead of the last reported center', async () => {
   const {camera, reportCenter, readPosition} = await renderPicker();
   reportCenter(MIDPOINT, {isGesture: true});
   camera.center = DOOR;
+
+  expect((await readPosition()).coordinates).toEqual(DOOR);
+});
+
+it('reads the last reported center when the camera read fails', async () => {
+  const {getCamera, reportCenter, readPosition} = await renderPicker();
+  reportCenter(DOOR, {isGesture: true});
+  getCamera.mockRejectedValue(new Error('Injected getCamera failure'));
 
   expect((await readPosition()).coordinates).toEqual(DOOR);
 });

@@ -1,5 +1,6 @@
 import {useRef, useState} from 'react';
 
+import {useServiceContext} from '@/hooks/useServiceContext';
 import type {Coordinates} from '@/models/coordinates';
 import {
   isSamePosition,
@@ -13,6 +14,7 @@ import {
 } from '@/models/mapCamera';
 import type {Point} from '@/models/mapProjection';
 import type {MapCamera, MapCanvasHandle, MapCanvasProps} from '@/platform/map';
+import {reportError} from '@/services/errorReporting';
 
 import {useCurrentPosition, type CurrentPosition} from './useCurrentPosition';
 import {useMapDisplay, type MapDisplay} from './useMapDisplay';
@@ -54,6 +56,7 @@ export function usePinPicker({
   initialCoordinates: {lat, lon},
   initialZoom = BUILDING_ZOOM,
 }: PinPickerOptions): PinPickerController {
+  const {crashReporter} = useServiceContext().platform;
   const [initialCamera] = useState({center: {lat, lon}, zoom: initialZoom});
   const [coordinates, setCoordinates] = useState(initialCamera.center);
   const coordinatesRef = useRef(coordinates);
@@ -102,10 +105,21 @@ export function usePinPicker({
     }
   }
 
+  /** Resolves to undefined without a map, or when the native map fails the read. */
+  async function readCamera(): Promise<MapCamera | undefined> {
+    try {
+      return await canvasRef.current?.getCamera();
+    } catch (error) {
+      reportError(crashReporter, error);
+      return undefined;
+    }
+  }
+
   async function readPosition(): Promise<PinPosition> {
-    const camera = await canvasRef.current?.getCamera();
+    const camera = await readCamera();
     const {center, zoom} = {
-      ...initialCamera,
+      center: coordinatesRef.current,
+      zoom: initialCamera.zoom,
       ...camera,
       ...cameraTargetRef.current,
     };
@@ -148,7 +162,7 @@ export function usePinPicker({
     },
     async dragPin(offset, {isReleased}) {
       currentPosition.resetPosition();
-      const camera = await canvasRef.current?.getCamera();
+      const camera = await readCamera();
       if (!camera) {
         return;
       }

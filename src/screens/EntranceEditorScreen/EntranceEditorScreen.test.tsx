@@ -89,8 +89,8 @@ it('moves to the current position and shows its accuracy', async () => {
 
 it.each([
   ['denied', /Location access is off/],
-  ['unavailable', /Could not find your location/],
-  ['imprecise', /Your location may be 490 ft off/],
+  ['unavailable', /No location found/],
+  ['imprecise', /Location may be 490 ft off/],
 ] as const)(
   'explains a location that is %s, and leaves the pin',
   async (mode, message) => {

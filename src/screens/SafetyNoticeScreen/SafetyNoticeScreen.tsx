@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {AppText} from '@/components/AppText';
@@ -11,16 +11,13 @@ import {ScreenContainer} from '@/components/ScreenContainer';
 import {ScreenFooter} from '@/components/ScreenFooter';
 import {ScreenScrollView} from '@/components/ScreenScrollView';
 import {showSaveErrorToast} from '@/components/showToast';
+import {useIsCompactWindow} from '@/hooks/useIsCompactWindow';
 import {useServiceMutation} from '@/hooks/useServiceMutation';
 import {saveSettings} from '@/services/settingsService';
 
-// On a shorter phone, the illustration would push the rules out of view.
-const MIN_ILLUSTRATED_HEIGHT_DP = 740;
-
 export function SafetyNoticeScreen(): ReactElement {
   const insets = useSafeAreaInsets();
-  const {height, fontScale} = useWindowDimensions();
-  const hasIllustration = height / fontScale >= MIN_ILLUSTRATED_HEIGHT_DP;
+  const isCompact = useIsCompactWindow();
   const saveMutation = useServiceMutation(saveSettings, {
     onError: showSaveErrorToast,
   });
@@ -28,7 +25,7 @@ export function SafetyNoticeScreen(): ReactElement {
     <ScreenContainer isUnderStatusBar>
       <LightStatusBar />
       <View className="flex-1 bg-header" style={{paddingTop: insets.top}}>
-        {hasIllustration && (
+        {!isCompact && (
           <View className="items-center pb-5 pt-11">
             <BuildingIllustration width={240} isOnHeader />
           </View>
@@ -40,7 +37,8 @@ export function SafetyNoticeScreen(): ReactElement {
             </AppText>
             <AppText
               role="heading"
-              variant={hasIllustration ? 'display' : 'title'}
+              variant={isCompact ? 'title' : 'display'}
+              maxFontSizeMultiplier={1.5}
               className="pb-5">
               Find the right door, every time you return
             </AppText>
@@ -49,12 +47,14 @@ export function SafetyNoticeScreen(): ReactElement {
         </View>
       </View>
       <ScreenFooter>
-        <AppText
-          variant="caption"
-          color="textSecondary"
-          className="text-center">
-          No account needed.
-        </AppText>
+        {!isCompact && (
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            className="text-center">
+            No account needed.
+          </AppText>
+        )}
         <LabeledButton
           label="I understand"
           isLoading={saveMutation.isPending}

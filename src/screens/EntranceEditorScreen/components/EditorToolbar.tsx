@@ -46,7 +46,7 @@ export function EditorToolbar({
             <AppText
               variant="label"
               color="surface"
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={1.15}
               className="text-center">
               {hint}
             </AppText>

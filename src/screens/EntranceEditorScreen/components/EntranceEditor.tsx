@@ -21,6 +21,7 @@ import type {Coordinates} from '@/models/coordinates';
 import {calculateZoomToInclude} from '@/models/mapCamera';
 import type {PinnedEntrance} from '@/models/personalEntrance';
 import {getAddressCoordinates, type PlaceAddress} from '@/models/savedPlace';
+import {mergeClassNames} from '@/theme/mergeClassNames';
 import {RADII} from '@/theme/tokens';
 
 import {useEntranceForm} from '../useEntranceForm';
@@ -80,7 +81,11 @@ export function EntranceEditor({
         className="-mb-6 flex-1">
         <EditorToolbar picker={picker} />
       </PinPicker>
-      <View className="max-h-[65%] rounded-t-panel bg-surface pt-gutter">
+      <View
+        className={mergeClassNames(
+          'rounded-t-panel bg-surface pt-gutter',
+          isKeyboardVisible ? 'max-h-[65%]' : 'max-h-[47%]',
+        )}>
         <ScreenScrollView contentContainerClassName="gap-3 pb-0">
           {!isKeyboardVisible && (
             <PinReadout pin={picker.coordinates} address={addressCoordinates} />
@@ -101,6 +106,7 @@ export function EntranceEditor({
             )}
             <LabeledButton
               label="Save my entrance"
+              maxFontSizeMultiplier={1.25}
               isLoading={form.isSaving}
               onPress={form.submitEntrance}
               className="flex-1"

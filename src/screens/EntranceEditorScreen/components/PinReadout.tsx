@@ -20,12 +20,17 @@ export function PinReadout({pin, address}: PinReadoutProps): ReactElement {
         role="heading"
         variant="headline"
         color={isFarFromAddress(pin, address) ? 'warning' : 'text'}
+        maxFontSizeMultiplier={1.3}
         numberOfLines={1}
         adjustsFontSizeToFit>
         {formatOffsetFromAddress(pin, address)}
       </AppText>
       <View className="flex-row items-center gap-3">
-        <AppText variant="caption" color="textSecondary" className="flex-1">
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={1.15}
+          className="flex-1">
           {formatCoordinates(pin)}
         </AppText>
         <InlineTag icon={Lock} label="Private" />

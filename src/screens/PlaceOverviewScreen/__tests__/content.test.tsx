@@ -1,6 +1,7 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {findSavedPlace} from '@/database/savedPlaceRepository';
+import {findPlaceDraft} from '@/services/noteService';
 
 import {ADDRESS, CACHED_PIN_ROWS, openSavedPlace} from './openSavedPlace';
 
@@ -88,4 +89,34 @@ it('records the visit without changing updatedAt', async () => {
       lastVisitedAt: expect.any(String),
     }),
   );
+});
+
+it('frames the markers again when the screen reappears', async () => {
+  const {fakes} = await openSavedPlace({entrance: {}});
+  const canvas = fakes.map.getTopCanvas();
+  const framingCamera = await canvas.getCamera();
+  act(() => canvas.dragTo({lat: 41, lon: -84}));
+
+  fireEvent(screen.getByRole('tab', {name: 'Mine'}), 'appear');
+
+  await waitFor(async () =>
+    expect(await canvas.getCamera()).toEqual(framingCamera),
+  );
+});
+
+it.each([
+  ['Add a private note', {}],
+  ['Edit note', {note: 'Ring twice'}],
+])('points to a draft from %j after a restart', async (buttonName, place) => {
+  const {context, pressButton, restartApp} = await openSavedPlace(place);
+  await pressButton(buttonName);
+  fireEvent.changeText(await screen.findByLabelText('Private note'), 'Knock');
+  await waitFor(async () =>
+    expect(await findPlaceDraft(context.database, ADDRESS)).not.toBeNull(),
+  );
+
+  await restartApp();
+  await pressButton(/Riverside/);
+
+  expect(await screen.findByText('Unsaved draft')).toBeOnTheScreen();
 });

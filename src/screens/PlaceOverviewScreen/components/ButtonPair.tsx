@@ -8,13 +8,14 @@ import {
 
 // At the default font scale. A narrower row holds both labels only without icons.
 const MIN_WINDOW_WIDTH_FOR_ICONS = 360;
+// Larger labels would stack the buttons and leave little room for the note.
+const MAX_LABEL_FONT_SCALE = 1.3;
 
 interface ButtonPairProps {
   secondary: LabeledButtonProps;
   primary: LabeledButtonProps;
 }
 
-/** Two buttons in a row. They stack when large text needs the full width. */
 export function ButtonPair({
   secondary,
   primary,
@@ -27,11 +28,13 @@ export function ButtonPair({
         {...secondary}
         icon={hasIcons ? secondary.icon : undefined}
         variant="secondary"
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
         className="min-w-[31%] grow"
       />
       <LabeledButton
         {...primary}
         icon={hasIcons ? primary.icon : undefined}
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
         className="max-w-full grow-[99]"
       />
     </View>

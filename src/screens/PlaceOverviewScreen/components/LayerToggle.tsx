@@ -62,7 +62,7 @@ export function LayerToggle({
             <AppIcon icon={LAYER_ICONS[layer]} color={color} size={18} />
             <AppText
               color={color}
-              maxFontSizeMultiplier={1.25}
+              maxFontSizeMultiplier={1.15}
               className="font-semibold">
               {label}
             </AppText>

@@ -1,3 +1,4 @@
+import FilePen from 'lucide-react-native/icons/file-pen';
 import Lock from 'lucide-react-native/icons/lock';
 import Plus from 'lucide-react-native/icons/plus';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
@@ -6,23 +7,38 @@ import {View} from 'react-native';
 
 import {AppIcon} from '@/components/AppIcon';
 import {AppText} from '@/components/AppText';
+import {InlineTag} from '@/components/InlineTag';
 import {ListRow} from '@/components/ListRow';
 import {TextAction} from '@/components/TextAction';
 import {formatDate} from '@/models/dateFormats';
 import type {PrivateNote} from '@/models/privateNote';
 
+const EMPTY_ROW_PROPS = {
+  icon: StickyNote,
+  title: 'Add a private note',
+  accessory: <AppIcon icon={Plus} />,
+};
+const DRAFT_ROW_PROPS = {
+  icon: FilePen,
+  title: 'Finish your note',
+  subtitle: 'Unsaved draft',
+};
+
 interface NoteCardProps {
   note: PrivateNote | null;
+  hasDraft: boolean;
   onEdit: () => void;
 }
 
-export function NoteCard({note, onEdit}: NoteCardProps): ReactElement {
+export function NoteCard({
+  note,
+  hasDraft,
+  onEdit,
+}: NoteCardProps): ReactElement {
   if (!note) {
     return (
       <ListRow
-        icon={StickyNote}
-        title="Add a private note"
-        accessory={<AppIcon icon={Plus} />}
+        {...(hasDraft ? DRAFT_ROW_PROPS : EMPTY_ROW_PROPS)}
         onPress={onEdit}
         className="rounded-card border-b-0 bg-surfaceMuted px-4"
       />
@@ -42,6 +58,9 @@ export function NoteCard({note, onEdit}: NoteCardProps): ReactElement {
         </View>
       </View>
       <AppText selectable>{note.text}</AppText>
+      {hasDraft && (
+        <InlineTag icon={FilePen} tone="warning" label="Unsaved draft" />
+      )}
       {/* Last, so that the note does not cover a part of its touch target. */}
       <View className="absolute right-1 top-0 px-3 py-3.5">
         <TextAction

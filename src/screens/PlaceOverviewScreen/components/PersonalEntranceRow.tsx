@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {LAYER_ICONS} from '@/components/EntrancePin';
 import {InfoRow} from '@/components/InfoRow';
 import {PillChip} from '@/components/PillChip';
+import {useIsCompactWindow} from '@/hooks/useIsCompactWindow';
 import {formatCoordinates, type Coordinates} from '@/models/coordinates';
 import {formatOffsetFromAddress} from '@/models/geometry';
 import type {PinnedEntrance} from '@/models/personalEntrance';
@@ -23,6 +24,7 @@ export function PersonalEntranceRow({
   onMove,
   onViewCommunityPin,
 }: PersonalEntranceRowProps): ReactElement {
+  const icon = useIsCompactWindow() ? undefined : LAYER_ICONS.personal;
   const emptyDescription = hasCommunityPin
     ? 'A community pin is available. Start from it, or pin your own door.'
     : 'The gray marker is near the building, not at its door. Pin the door you actually use.';
@@ -31,13 +33,13 @@ export function PersonalEntranceRow({
       <View className="flex-1">
         {entrance ? (
           <InfoRow
-            icon={LAYER_ICONS.personal}
+            icon={icon}
             title={entrance.label ?? 'My entrance'}
             description={`${formatOffsetFromAddress(entrance, address)}\n${formatCoordinates(entrance)}`}
           />
         ) : (
           <InfoRow
-            icon={LAYER_ICONS.personal}
+            icon={icon}
             title="No entrance pinned yet"
             description={emptyDescription}
           />

@@ -7,6 +7,7 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '@/components/AppText';
 import {IconButton} from '@/components/IconButton';
 import {ApproximateLocationTag, InlineTag} from '@/components/InlineTag';
+import {useIsCompactWindow} from '@/hooks/useIsCompactWindow';
 import {
   formatFullAddress,
   formatLocality,
@@ -36,17 +37,16 @@ export function PlaceHeading({
   onToggleFavorite,
 }: PlaceHeadingProps): ReactElement {
   const isUserAdded = address.providerRef === null;
+  const hasSmallName =
+    useIsCompactWindow() || countCharacters(name) > MAX_TITLE_SIZE_NAME_LENGTH;
   return (
     <View className="gap-1.5">
       <View className="gap-0.5">
         <View className="-my-2.5 -mr-3 flex-row items-start">
           <AppText
             role="heading"
-            variant={
-              countCharacters(name) > MAX_TITLE_SIZE_NAME_LENGTH
-                ? 'headline'
-                : 'title'
-            }
+            variant={hasSmallName ? 'headline' : 'title'}
+            maxFontSizeMultiplier={1.5}
             className="flex-1 py-2.5">
             {name}
           </AppText>

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {compact} from 'es-toolkit';
 import {useEffect, useRef, type ReactElement} from 'react';
 import {useWindowDimensions, View} from 'react-native';
@@ -16,16 +17,26 @@ import {
 } from '@/components/map/markers';
 import {useLineColors} from '@/components/map/useLineColors';
 import {useMapDisplay} from '@/components/map/useMapDisplay';
+import {useIsCompactWindow} from '@/hooks/useIsCompactWindow';
 import type {Coordinates} from '@/models/coordinates';
 import {BUILDING_ZOOM, fitCamera, type Viewport} from '@/models/mapCamera';
+import type {StackScreenProps} from '@/navigation/routes';
 import type {MapCanvasHandle} from '@/platform/map';
 import {RADII} from '@/theme/tokens';
 
 import {PlaceToolbar, type PlaceToolbarProps} from './PlaceToolbar';
 
-const WINDOW_HEIGHT_FRACTION = 0.37;
-const ADDRESS_LABEL_PADDING = 52;
-const CONTROL_COLUMN_PADDING = 96;
+// A compact map has no room below the toolbar, so it frames the pin between the buttons.
+const LAYOUTS = {
+  regular: {
+    windowHeightFraction: 0.37,
+    padding: {top: MAP_TOOLBAR_HEIGHT, bottom: 52, left: 96, right: 96},
+  },
+  compact: {
+    windowHeightFraction: 0.27,
+    padding: {top: 4, bottom: 48, left: 92, right: 148},
+  },
+};
 
 interface PlaceMapProps extends Omit<PlaceToolbarProps, 'display'> {
   address: Coordinates;
@@ -36,14 +47,17 @@ interface PlaceMapProps extends Omit<PlaceToolbarProps, 'display'> {
 function useMapViewport(hasPin: boolean): Viewport {
   const {width, height} = useWindowDimensions();
   const {top} = useSafeAreaInsets();
+  const {windowHeightFraction, padding} = useIsCompactWindow()
+    ? LAYOUTS.compact
+    : LAYOUTS.regular;
   return {
     width,
     height:
-      top + Math.round((height - top) * WINDOW_HEIGHT_FRACTION) + RADII.panel,
+      top + Math.round((height - top) * windowHeightFraction) + RADII.panel,
     padding: {
-      top: top + MAP_TOOLBAR_HEIGHT + (hasPin ? PIN_MARKER_HEIGHT : 0),
-      bottom: RADII.panel + ADDRESS_LABEL_PADDING,
-      horizontal: CONTROL_COLUMN_PADDING,
+      ...padding,
+      top: top + padding.top + (hasPin ? PIN_MARKER_HEIGHT : 0),
+      bottom: RADII.panel + padding.bottom,
     },
   };
 }
@@ -54,6 +68,9 @@ export function PlaceMap({
   pin,
   ...toolbarProps
 }: PlaceMapProps): ReactElement {
+  const navigation =
+    useNavigation<StackScreenProps<'PlaceOverview'>['navigation']>();
+  const isCompact = useIsCompactWindow();
   const lineColors = useLineColors();
   const isAnimated = !useReducedMotion();
   const display = useMapDisplay();
@@ -70,8 +87,13 @@ export function PlaceMap({
   } = camera;
 
   useEffect(() => {
-    canvasRef.current?.moveCamera({center: {lat, lon}, zoom}, {isAnimated});
-  }, [lat, lon, zoom, isAnimated]);
+    function frameMarkers(): void {
+      canvasRef.current?.moveCamera({center: {lat, lon}, zoom}, {isAnimated});
+    }
+    frameMarkers();
+    // Android detaches the map while an editor covers it, and then restores its earlier camera.
+    return navigation.addListener('transitionEnd', frameMarkers);
+  }, [lat, lon, zoom, isAnimated, navigation]);
 
   return (
     <View style={{height: viewport.height, marginBottom: -RADII.panel}}>
@@ -99,7 +121,7 @@ export function PlaceMap({
       />
       <PlaceToolbar display={display} {...toolbarProps} />
       <View className="absolute bottom-9 right-4">
-        <MapDisplayControls display={display} />
+        <MapDisplayControls display={display} isHorizontal={isCompact} />
       </View>
     </View>
   );

@@ -1,10 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 
+import {DoubleTapBlocker} from '@/components/DoubleTapBlocker';
 import type {EntranceLayer} from '@/components/EntrancePin';
 import {ScreenContainer} from '@/components/ScreenContainer';
 import {showSaveErrorToast, showToast} from '@/components/showToast';
 import {useCommunityPin} from '@/hooks/useCommunityPin';
+import {useNoteDraft} from '@/hooks/useNoteDraft';
 import {useServiceMutation} from '@/hooks/useServiceMutation';
 import {getDefaultPlaceName} from '@/models/addressFormats';
 import type {PlaceDetails} from '@/models/placeViews';
@@ -47,6 +49,7 @@ export function PlaceOverview({
     onError: showSaveErrorToast,
   });
   const communityPin = useCommunityPin(address.providerRef).pin;
+  const noteDraft = useNoteDraft(address).data;
 
   const isSaved = details !== null;
   const name = details?.place.customName ?? getDefaultPlaceName(address);
@@ -114,6 +117,7 @@ export function PlaceOverview({
             />
             <NoteCard
               note={details?.note ?? null}
+              hasDraft={Boolean(noteDraft)}
               onEdit={() => navigation.navigate('NoteEditor', {address})}
             />
           </>
@@ -140,6 +144,8 @@ export function PlaceOverview({
         onUnsaved={onUnsaved}
       />
       {handOff.mapAppSheet}
+      {/* Save turns into Unsave at the same position. */}
+      {isSaved && <DoubleTapBlocker />}
     </ScreenContainer>
   );
 }

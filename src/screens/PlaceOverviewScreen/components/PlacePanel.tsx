@@ -3,6 +3,7 @@ import {View} from 'react-native';
 
 import {useLayoutSize} from '@/components/map/useLayoutSize';
 import {ScreenScrollView} from '@/components/ScreenScrollView';
+import {useIsCompactWindow} from '@/hooks/useIsCompactWindow';
 import {mergeClassNames} from '@/theme/mergeClassNames';
 
 interface PlacePanelProps {
@@ -12,6 +13,7 @@ interface PlacePanelProps {
 
 /** The rounded panel over the map. A divider above the footer shows that the content scrolls. */
 export function PlacePanel({footer, children}: PlacePanelProps): ReactElement {
+  const isCompact = useIsCompactWindow();
   const [visibleSize, onLayout] = useLayoutSize();
   const [contentHeight, setContentHeight] = useState(0);
   const isScrollable =
@@ -21,7 +23,7 @@ export function PlacePanel({footer, children}: PlacePanelProps): ReactElement {
       <ScreenScrollView
         onLayout={onLayout}
         onContentSizeChange={(_, height) => setContentHeight(height)}
-        contentContainerClassName="gap-4 py-2.5">
+        contentContainerClassName={isCompact ? 'gap-2.5 py-2' : 'gap-4 py-2.5'}>
         {children}
       </ScreenScrollView>
       <View

@@ -10,6 +10,7 @@ import {IconButton} from '@/components/IconButton';
 import {MapToolbar} from '@/components/map/MapToolbar';
 import {overlayStyles} from '@/components/map/overlayStyles';
 import type {MapDisplay} from '@/components/map/useMapDisplay';
+import {useIsCompactWindow} from '@/hooks/useIsCompactWindow';
 
 export interface PlaceToolbarProps {
   display: MapDisplay;
@@ -25,6 +26,7 @@ export function PlaceToolbar({
   onOpenMenu,
 }: PlaceToolbarProps): ReactElement {
   const navigation = useNavigation();
+  const isCompact = useIsCompactWindow();
   return (
     <MapToolbar display={display}>
       <IconButton
@@ -36,7 +38,7 @@ export function PlaceToolbar({
       <View
         style={overlayStyles.decoration}
         className="min-h-12 flex-1 justify-center pl-1">
-        {display.isFallback && (
+        {display.isFallback && !isCompact && (
           <AppText
             variant="footnote"
             color="textSecondary"
