@@ -1,3 +1,4 @@
+import type {FilesAdapter} from '@/platform/files';
 import type {SessionCredentials} from '@/platform/secureStorage';
 
 import type {FakeAdapters} from '../fakes/fakeAdapters';
@@ -31,6 +32,7 @@ declare global {
     /** For end-to-end tests, benchmarks and the browser's console. */
     preview: {
       fakes: Pick<FakeAdapters, 'map' | 'splashScreen' | 'sql'>;
+      files: FilesAdapter;
       updateSwitches(changes: Partial<PreviewSwitches>): void;
     };
   }

@@ -60,7 +60,7 @@ export async function createPreviewAdapters(): Promise<PlatformAdapters> {
   storedStartupRequest.subscribe(
     () => storedStartupRequest.get() && location.reload(),
   );
-  window.preview = {fakes, updateSwitches};
+  window.preview = {fakes, files: browserFiles, updateSwitches};
   return {
     ...fakes,
     clipboard: {copyText: text => navigator.clipboard.writeText(text)},
