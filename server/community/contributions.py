@@ -64,8 +64,8 @@ def _validate_target(request: ContributionRequest, active_pin: CommunityPin | No
 def _validate_position(request: ContributionRequest, address: Address | None) -> None:
     if address is None or calculate_distance_meters(address, request) > MAX_ADDRESS_DISTANCE_METERS:
         message = (
-            f"We couldn't find this address within {MAX_ADDRESS_DISTANCE_METERS // 1000} km of "
-            "the pin. Move the pin closer, or search for the address again."
+            "We could not find this address near the pin. "
+            "Move the pin closer, or search for the address again."
         )
         raise ApiError(400, ErrorCode.TOO_FAR_FROM_ADDRESS, message)
 
@@ -116,8 +116,8 @@ def _create_pin(user: User, request: ContributionRequest) -> CommunityPin:
 
 def _confirm_pin(user: User, pin: CommunityPin) -> None:
     if pin.created_by_id == user.id:
-        raise ApiError(400, ErrorCode.OWN_PIN, "You can't confirm an entrance that you shared.")
+        raise ApiError(400, ErrorCode.OWN_PIN, "You cannot confirm an entrance that you shared.")
     if pin.contributions.filter(user=user).exists():
-        raise ApiError(400, ErrorCode.ALREADY_CONFIRMED, "You've already confirmed this entrance.")
+        raise ApiError(400, ErrorCode.ALREADY_CONFIRMED, "You already confirmed this entrance.")
     pin.confirmations += 1
     pin.save(update_fields=["confirmations", "updated_at"])

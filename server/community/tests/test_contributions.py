@@ -109,6 +109,12 @@ def test_pin_beyond_3_km_is_rejected(authenticated_client, address, lat_offset, 
     assert get_error(response) == (400, "too_far_from_address")
 
 
+def test_distance_rejection_shows_the_user_no_metric_unit(authenticated_client, address):
+    response = post_new_pin(authenticated_client, address, lat=0)
+
+    assert response.json()["message"].startswith("We could not find this address near the pin.")
+
+
 def test_confirmation_increments_the_count_of_the_same_pin(authenticated_client, pin):
     confirmed_pin = post_confirmation(authenticated_client, pin).json()["pin"]
 
