@@ -8,7 +8,7 @@ const MAX_EMAIL_LENGTH = 254;
 const INVALID_EMAIL_MESSAGE = 'Enter an email address like name@example.com.';
 // Only the shape: the server decides which addresses can receive mail.
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@.]+\.[^\s@]+$/;
-const WHOLE_CODE_PATTERN = new RegExp(`\\d{${SIGN_IN_CODE_LENGTH}}(?!\\d)`);
+const WHOLE_CODE_PATTERN = /\b\d{3}[\s-]?\d{3}\b/;
 
 export const signInFormSchema = z.object({
   email: z
@@ -20,12 +20,13 @@ export const signInFormSchema = z.object({
 });
 
 /**
- * Reads the digits from typed or pasted text, such as "123 456" or the whole
- * email. A code that is pasted after some typed digits replaces them.
+ * Reads the digits from the field's `text`, which held `previousCode`. A whole
+ * code in pasted text, such as "123 456" or the email, replaces typed digits.
  */
-export function extractSignInCode(text: string): string {
-  return (
-    text.match(WHOLE_CODE_PATTERN)?.[0] ??
-    text.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH)
-  );
+export function extractSignInCode(text: string, previousCode: string): string {
+  const addedText = text.startsWith(previousCode)
+    ? text.slice(previousCode.length)
+    : text;
+  const codeText = addedText.match(WHOLE_CODE_PATTERN)?.[0] ?? text;
+  return codeText.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
 }

@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {TEST_CREDENTIALS} from '../../../dev/testing/createTestContext';
 import {
@@ -99,4 +99,21 @@ it('offers a new code after 60 seconds', async () => {
   await user.press(await findButton('Send a new code'));
 
   expect(await screen.findByText(/We sent a new code/)).toBeVisible();
+});
+
+it('withdraws "I have a code" when the email address is edited', async () => {
+  const {user, api} = await renderEmailStep();
+  api.onPost('/auth/request').reply(429, {code: 'rate_limited'});
+  await user.press(await findButton('Send code'));
+  const codeButton = await findButton('I have a code');
+
+  await user.paste(screen.getByLabelText('Email'), 'sam@example.com');
+
+  await waitFor(() => expect(codeButton).not.toBeOnTheScreen());
+});
+
+it('keeps the caret of the code field, without which a phone offers no Paste', async () => {
+  const {codeField} = await renderCodeStep();
+
+  expect(codeField).not.toHaveProp('caretHidden', true);
 });

@@ -42,15 +42,15 @@ export function CodeField({
       <AppTextInput
         aria-label={`${SIGN_IN_CODE_LENGTH}-digit code`}
         value={code}
-        onChangeText={text => onChange(extractSignInCode(text))}
+        onChangeText={text => onChange(extractSignInCode(text, code))}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         autoComplete="one-time-code"
         inputMode="numeric"
         autoFocus
-        caretHidden
-        // iOS delivers no touch to a fully transparent view, so it would offer no Paste.
-        className="absolute h-full w-full text-transparent opacity-[0.02]"
+        // Paste is not offered with `caretHidden`, nor on iOS with zero opacity.
+        // The text is so small that a tap always puts the caret at its end.
+        className="absolute h-full w-full text-[1px] text-transparent opacity-[0.02]"
       />
     </View>
   );

@@ -7,6 +7,7 @@ import {AppText} from '@/components/AppText';
 import {ScreenScrollView} from '@/components/ScreenScrollView';
 import {StatusBanner} from '@/components/StatusBanner';
 import {TextAction} from '@/components/TextAction';
+import {useScrollIntoView} from '@/hooks/useScrollIntoView';
 import {useServiceMutation} from '@/hooks/useServiceMutation';
 import {
   SIGN_IN_CODE_LENGTH,
@@ -55,6 +56,7 @@ export function CodeStep({
     },
   });
   const error = resend.error ?? verification.error;
+  const {scrollViewProps, onTargetLayout} = useScrollIntoView();
 
   function enterCode(enteredCode: string): void {
     if (verification.isPending) {
@@ -70,7 +72,9 @@ export function CodeStep({
   }
 
   return (
-    <ScreenScrollView contentContainerClassName="gap-4 pt-4">
+    <ScreenScrollView
+      {...scrollViewProps}
+      contentContainerClassName="gap-4 pt-4">
       <View className="gap-2 pb-2">
         <AppText role="heading" variant="display">
           Check your email
@@ -81,38 +85,40 @@ export function CodeStep({
           {`. It works for ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes.`}
         </AppText>
       </View>
-      <CodeField
-        code={code}
-        isInvalid={verification.isError && !isRetryable(verification.error)}
-        onChange={enterCode}
-      />
-      {error && (
-        <StatusBanner
-          tone="danger"
-          message={describeSignInError(error)}
-          action={
-            isRetryable(verification.error)
-              ? {label: 'Retry', onPress: () => enterCode(code)}
-              : undefined
-          }
+      <View onLayout={onTargetLayout} className="gap-4 pb-2">
+        <CodeField
+          code={code}
+          isInvalid={verification.isError && !isRetryable(verification.error)}
+          onChange={enterCode}
         />
-      )}
-      {resend.isSuccess && (
-        <StatusBanner
-          tone="success"
-          icon={MailCheck}
-          message="We sent a new code. The earlier one no longer works."
-        />
-      )}
+        {error && (
+          <StatusBanner
+            tone="danger"
+            message={describeSignInError(error)}
+            action={
+              isRetryable(verification.error)
+                ? {label: 'Retry', onPress: () => enterCode(code)}
+                : undefined
+            }
+          />
+        )}
+        {resend.isSuccess && (
+          <StatusBanner
+            tone="success"
+            icon={MailCheck}
+            message="We sent a new code. The earlier one no longer works."
+          />
+        )}
+      </View>
       {verification.isPending || resend.isPending ? (
-        <View role="status" className="flex-row items-center gap-2 py-2">
+        <View role="status" className="flex-row items-center gap-2">
           <ActivityIndicator aria-hidden color={colors.personal} />
           <AppText variant="caption" color="textSecondary">
             {verification.isPending ? 'Signing in…' : 'Sending a new code…'}
           </AppText>
         </View>
       ) : (
-        <View className="flex-row flex-wrap justify-between gap-7 py-2">
+        <View className="flex-row flex-wrap justify-between gap-7">
           <ResendCodeAction
             requestEpochMs={requestEpochMs}
             onResend={() => resend.mutate(email)}

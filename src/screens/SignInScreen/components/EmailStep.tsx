@@ -12,6 +12,7 @@ import {ScreenFooter} from '@/components/ScreenFooter';
 import {ScreenScrollView} from '@/components/ScreenScrollView';
 import {StatusBanner} from '@/components/StatusBanner';
 import {useIsOnline} from '@/hooks/useIsOnline';
+import {useScrollIntoView} from '@/hooks/useScrollIntoView';
 import {useServiceMutation} from '@/hooks/useServiceMutation';
 import {SIGN_IN_CODE_LENGTH, signInFormSchema} from '@/models/signIn';
 import {requestSignInCode} from '@/services/account/accountService';
@@ -40,12 +41,16 @@ export function EmailStep({
   });
   // A user who left this screen to read the email still has a valid code.
   const mayHaveCode =
+    codeRequest.isError &&
     codeRequest.error instanceof ApiError &&
     codeRequest.error.code === 'rate_limited';
+  const {scrollViewProps, onTargetLayout} = useScrollIntoView();
 
   return (
     <>
-      <ScreenScrollView contentContainerClassName="gap-4 pt-4">
+      <ScreenScrollView
+        {...scrollViewProps}
+        contentContainerClassName="gap-4 pt-4">
         <View className="gap-2 pb-2">
           <AppText role="heading" variant="display">
             What’s your email?
@@ -54,40 +59,44 @@ export function EmailStep({
             {`We’ll send you a ${SIGN_IN_CODE_LENGTH}-digit code to sign in. There is no password to remember.`}
           </AppText>
         </View>
-        <FormTextField
-          control={control}
-          name="email"
-          label="Email"
-          placeholder="name@example.com"
-          inputMode="email"
-          autoComplete="email"
-          autoCapitalize="none"
-          autoCorrect={false}
-          autoFocus
-          enterKeyHint="send"
-          onSubmitEditing={() => submitEmail()}
-        />
-        {!isOnline && (
-          <StatusBanner
-            tone="warning"
-            icon={CloudOff}
-            message="Signing in needs a connection. Your saved places work without one."
+        <View onLayout={onTargetLayout} className="gap-4">
+          <FormTextField
+            control={control}
+            name="email"
+            label="Email"
+            placeholder="name@example.com"
+            inputMode="email"
+            autoComplete="email"
+            autoCapitalize="none"
+            autoCorrect={false}
+            autoFocus
+            enterKeyHint="send"
+            // An error, and its "I have a code" action, concern the previous address.
+            onChange={codeRequest.isError ? codeRequest.reset : undefined}
+            onSubmitEditing={() => submitEmail()}
           />
-        )}
-        {isOnline && codeRequest.isError && (
-          <StatusBanner
-            tone="danger"
-            message={describeSignInError(codeRequest.error)}
-            action={
-              mayHaveCode
-                ? {
-                    label: 'I have a code',
-                    onPress: () => onCodeSent(codeRequest.variables),
-                  }
-                : undefined
-            }
-          />
-        )}
+          {!isOnline && (
+            <StatusBanner
+              tone="warning"
+              icon={CloudOff}
+              message="Signing in needs a connection. Your saved places work without one."
+            />
+          )}
+          {isOnline && codeRequest.isError && (
+            <StatusBanner
+              tone="danger"
+              message={describeSignInError(codeRequest.error)}
+            />
+          )}
+          {mayHaveCode && (
+            <LabeledButton
+              label="I have a code"
+              variant="secondary"
+              isCompact
+              onPress={() => onCodeSent(codeRequest.variables)}
+            />
+          )}
+        </View>
         <AppText variant="caption" color="textSecondary">
           An account lets you share entrances and turn on backup. Signing in
           uploads none of your places, and other users never see your email.
