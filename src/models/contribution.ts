@@ -81,6 +81,17 @@ export function createResendDraft(
   return content && createContributionDraft(contribution, content, currentPin);
 }
 
+export function isSameRequest(
+  first: ContributionDraft,
+  second: ContributionDraft,
+): boolean {
+  return (
+    first.placeKey === second.placeKey &&
+    first.targetPinId === second.targetPinId &&
+    hasSameContent(first, second)
+  );
+}
+
 export function isQueued({state}: Contribution): boolean {
   return state === 'pending_local' || state === 'sent';
 }

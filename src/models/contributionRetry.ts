@@ -8,7 +8,7 @@ const DEFAULT_RATE_LIMIT_WAIT_SECONDS = 60 * 60;
 const RATE_LIMIT_WINDOW_MS = 24 * 60 * 60 * 1000;
 
 export interface RetryOptions {
-  /** For a reconnection or an app open. The daily limit's wait still applies. */
+  /** The daily limit's wait still applies. */
   skipBackoff: boolean;
 }
 

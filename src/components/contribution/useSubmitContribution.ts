@@ -7,14 +7,17 @@ import {submitContribution} from '@/services/community/contributionQueue';
 import {showToast} from '../showToast';
 import {describeSubmissionResult} from './contributionText';
 
-/** Shows the result in a toast. The mutation fails only if the draft was not stored. */
+/** Shows the result in a toast. Only a storage error fails the mutation. */
 export function useSubmitContribution(): UseMutationResult<
-  Contribution,
+  Contribution | null,
   Error,
   ContributionDraft
 > {
   return useServiceMutation(submitContribution, {
-    onSuccess: contribution =>
-      showToast(describeSubmissionResult(contribution)),
+    onSuccess: contribution => {
+      if (contribution) {
+        showToast(describeSubmissionResult(contribution));
+      }
+    },
   });
 }

@@ -104,9 +104,7 @@ export const CREATE_TABLES_STATEMENTS = [
 
   // Apart from contributions, which the user can delete.
   `CREATE TABLE pinRoles (
-    uid TEXT NOT NULL,
-    communityPinId TEXT NOT NULL,
-    role TEXT NOT NULL CHECK (role IN ('author', 'confirmer')),
-    PRIMARY KEY (uid, communityPinId)
+    communityPinId TEXT PRIMARY KEY,
+    role TEXT NOT NULL CHECK (role IN ('author', 'confirmer'))
   ) STRICT`,
 ];

@@ -9,7 +9,6 @@ import {
   postTokenRefresh,
 } from '@/api/accountApi';
 import {deleteAccountContributions} from '@/database/contributionRepository';
-import {deleteAccountPinRoles} from '@/database/pinRoleRepository';
 import {getSettings, updateSettings} from '@/database/settingsRepository';
 import {getCurrentTimestamp} from '@/models/timestamps';
 
@@ -81,7 +80,6 @@ export async function deleteAccount(context: ServiceContext): Promise<void> {
     storeResponse: async transaction => {
       const uid = await getSignedInUid(transaction);
       await deleteAccountContributions(transaction, uid);
-      await deleteAccountPinRoles(transaction, uid);
       await clearSessionSettings(transaction, 'requested');
     },
   });

@@ -21,14 +21,13 @@ interface AuthenticatedRequest<ResponseBody> {
     transaction: SqlExecutor,
     responseBody: ResponseBody,
   ) => Promise<void>;
-  /** The same for a failure other than 401. The error is then rethrown. */
-  storeFailure?: (transaction: SqlExecutor, error: unknown) => Promise<void>;
 }
 
+/** Rejects with `SignedOutError` when `session` has ended. */
 function runSessionTransaction(
   context: ServiceContext,
   session: Session,
-  callback: (transaction: SqlExecutor) => Promise<void> | undefined,
+  callback?: (transaction: SqlExecutor) => Promise<void> | undefined,
 ): Promise<void> {
   return runWithSessionLock(context, () =>
     context.database.runTransaction(async transaction => {
@@ -36,7 +35,7 @@ function runSessionTransaction(
       if (uid !== session.uid || signInId !== session.signInId) {
         throw new SignedOutError('The response belongs to an earlier signInId');
       }
-      await callback(transaction);
+      await callback?.(transaction);
     }),
   );
 }
@@ -48,12 +47,7 @@ function runSessionTransaction(
  */
 export async function sendAuthenticatedRequest<ResponseBody>(
   context: ServiceContext,
-  {
-    expectedUid,
-    send,
-    storeResponse,
-    storeFailure,
-  }: AuthenticatedRequest<ResponseBody>,
+  {expectedUid, send, storeResponse}: AuthenticatedRequest<ResponseBody>,
 ): Promise<ResponseBody> {
   const session = await reconcileSession(context);
   if (!session || (expectedUid !== undefined && expectedUid !== session.uid)) {
@@ -71,9 +65,7 @@ export async function sendAuthenticatedRequest<ResponseBody>(
       await finishSignOut(context);
       throw new SignedOutError('The server refused the token: status=401');
     }
-    await runSessionTransaction(context, session, transaction =>
-      storeFailure?.(transaction, error),
-    );
+    await runSessionTransaction(context, session);
     throw error;
   }
   await runSessionTransaction(context, session, transaction =>

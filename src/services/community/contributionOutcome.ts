@@ -35,11 +35,8 @@ export async function storeAcceptance(
   });
   // A repeated request returns the current pin, which can be someone else's.
   if (pin && hasSameContent(pin, contribution)) {
-    await upsertPinRole(transaction, {
-      uid: contribution.uid,
-      communityPinId: pin.id,
-      role: contribution.kind === 'confirmation' ? 'confirmer' : 'author',
-    });
+    const role = contribution.kind === 'confirmation' ? 'confirmer' : 'author';
+    await upsertPinRole(transaction, pin.id, role);
   }
 }
 
@@ -49,7 +46,7 @@ function isClientError(error: unknown): error is ApiError {
 
 export async function storeFailedAttempt(
   transaction: SqlExecutor,
-  {id, uid, targetPinId, attemptCount}: Contribution,
+  {id, targetPinId, attemptCount}: Contribution,
   error: unknown,
 ): Promise<void> {
   if (error instanceof SignedOutError) {
@@ -79,6 +76,6 @@ export async function storeFailedAttempt(
   });
   const role = error.code && PIN_ROLES_BY_ERROR_CODE[error.code];
   if (role && targetPinId) {
-    await upsertPinRole(transaction, {uid, communityPinId: targetPinId, role});
+    await upsertPinRole(transaction, targetPinId, role);
   }
 }

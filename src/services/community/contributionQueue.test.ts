@@ -15,6 +15,7 @@ import {
 } from '../../../dev/testing/communityBuilders';
 import {createTestContext} from '../../../dev/testing/createTestContext';
 import {deferReply} from '../../../dev/testing/deferReply';
+import {deleteAccount} from '../account/accountService';
 
 const DRAFT = buildContribution();
 const {lat, lon, label} = DRAFT;
@@ -43,20 +44,57 @@ beforeEach(() => {
 });
 
 describe('submitContribution', () => {
-  it('sends only the allowlisted fields, with its id as the idempotency key', async () => {
+  it('sends only the allowlisted fields', async () => {
     const {context, api} = await createQueue();
 
-    const {id} = await submitContribution(context, DRAFT);
+    await submitContribution(context, DRAFT);
 
-    const [request] = api.history.post;
-    expect(JSON.parse(request?.data)).toEqual({
+    expect(JSON.parse(api.history.post[0]?.data)).toEqual({
       placeKey: PLACE_KEY,
       lat,
       lon,
       label,
       targetPinId: 'pin-1',
     });
-    expect(request?.headers?.['Idempotency-Key']).toBe(id);
+  });
+
+  it.each([
+    {state: 'pending_local', isKeyReused: true},
+    {state: 'rejected', isKeyReused: false},
+  ] as const)(
+    'has isKeyReused=$isKeyReused for a draft that repeats a $state contribution',
+    async ({state, isKeyReused}) => {
+      const {context, api} = await createQueue({id: 'earlier', state});
+
+      await submitContribution(context, DRAFT);
+
+      const key = api.history.post[0]!.headers?.['Idempotency-Key'];
+      expect(key === 'earlier').toBe(isKeyReused);
+    },
+  );
+
+  it('sends one request for a double tap', async () => {
+    const {context, api} = await createQueue();
+    api.onPost('/contributions').reply(200, ACCEPTANCE);
+
+    await Promise.all([
+      submitContribution(context, DRAFT),
+      submitContribution(context, DRAFT),
+    ]);
+
+    expect(api.history.post).toHaveLength(1);
+  });
+
+  it('has no result for a contribution that was deleted in flight and failed', async () => {
+    const {context, api} = await createQueue({id: 'deleted'});
+    const request = deferReply(api.onPost('/contributions'));
+    const submission = submitContribution(context, DRAFT);
+    const sendReply = await request;
+    await removeContribution(context, 'deleted');
+
+    sendReply(503);
+
+    expect(await submission).toBeNull();
   });
 
   it('sends nothing that it could not store', async () => {
@@ -119,14 +157,36 @@ describe('submitContribution', () => {
     expect(await findCachedPin(context.database, PLACE_KEY)).toBeNull();
   });
 
-  it('remembers authorship after the contribution is deleted', async () => {
+  it('keeps the author role after the contribution is deleted', async () => {
     const {context, api} = await createQueue();
     api.onPost('/contributions').reply(200, ACCEPTANCE);
-    const {id} = await submitContribution(context, DRAFT);
+    const contribution = await submitContribution(context, DRAFT);
 
-    await removeContribution(context, id);
+    await removeContribution(context, contribution!.id);
 
     expect(await findPinRole(context.database, 'pin-2')).toBe('author');
+  });
+
+  it('keeps the author role after the account is deleted', async () => {
+    const {context, api} = await createQueue();
+    api.onAny().reply(200, ACCEPTANCE);
+    await submitContribution(context, DRAFT);
+
+    await deleteAccount(context);
+
+    expect(await findPinRole(context.database, 'pin-2')).toBe('author');
+  });
+
+  it.each([
+    ['own_pin', 'author'],
+    ['already_confirmed', 'confirmer'],
+  ])('maps the rejection %s to the role %s', async (code, expectedRole) => {
+    const {context, api} = await createQueue();
+    api.onPost('/contributions').reply(400, {code});
+
+    await submitContribution(context, DRAFT);
+
+    expect(await findPinRole(context.database, 'pin-1')).toBe(expectedRole);
   });
 
   it('records no authorship when a repeated request returns another pin', async () => {

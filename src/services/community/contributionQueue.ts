@@ -11,11 +11,13 @@ import {
 import {getSettings} from '@/database/settingsRepository';
 import {
   isQueued,
+  isSameRequest,
   type Contribution,
   type ContributionDraft,
 } from '@/models/contribution';
 import {isAttemptDue, type RetryOptions} from '@/models/contributionRetry';
 import {getCurrentTimestamp} from '@/models/timestamps';
+import type {SqlExecutor} from '@/platform/sql';
 
 import {sendAuthenticatedRequest} from '../account/authenticatedRequest';
 import {getSignedInUid} from '../account/session';
@@ -123,38 +125,49 @@ export async function sendQueuedContributions(
   }
 }
 
+/** Replaces the address's unresolved contribution, and returns the id of the queued one. */
+async function enqueueDraft(
+  transaction: SqlExecutor,
+  draft: ContributionDraft,
+): Promise<string> {
+  const uid = await getSignedInUid(transaction);
+  const duplicate = (await listUnresolvedContributions(transaction, uid)).find(
+    candidate => isQueued(candidate) && isSameRequest(candidate, draft),
+  );
+  // The server may have applied it, and would reject it under a new idempotency key.
+  if (duplicate) {
+    return duplicate.id;
+  }
+  const id = nanoid();
+  await deleteUnresolvedContribution(transaction, uid, draft.placeKey);
+  await upsertContribution(transaction, {
+    ...draft,
+    id,
+    uid,
+    state: 'pending_local',
+    createdAt: getCurrentTimestamp(),
+    error: null,
+    errorCode: null,
+    attemptCount: 0,
+    nextAttemptAt: null,
+  });
+  return id;
+}
+
 /**
- * Stores `draft` in place of its address's unresolved contribution, makes the
- * first attempt, and resolves to the contribution in its resulting state.
+ * Queues `draft` and makes one attempt. Resolves to the contribution in its
+ * resulting state, or to null if it was deleted or replaced meanwhile.
  */
 export async function submitContribution(
   context: ServiceContext,
   draft: ContributionDraft,
-): Promise<Contribution> {
-  const contribution = await context.database.runTransaction(
-    async transaction => {
-      const newContribution: Contribution = {
-        ...draft,
-        id: nanoid(),
-        uid: await getSignedInUid(transaction),
-        state: 'pending_local',
-        createdAt: getCurrentTimestamp(),
-        error: null,
-        errorCode: null,
-        attemptCount: 0,
-        nextAttemptAt: null,
-      };
-      const {uid, placeKey} = newContribution;
-      await deleteUnresolvedContribution(transaction, uid, placeKey);
-      await upsertContribution(transaction, newContribution);
-      return newContribution;
-    },
+): Promise<Contribution | null> {
+  const contributionId = await context.database.runTransaction(transaction =>
+    enqueueDraft(transaction, draft),
   );
-  await sendContribution(context, contribution.id, {skipBackoff: false});
+  await sendContribution(context, contributionId, {skipBackoff: true});
   await context.notifyChange('contributions');
-  return (
-    (await findContribution(context.database, contribution.id)) ?? contribution
-  );
+  return findContribution(context.database, contributionId);
 }
 
 /** Removes the local record. An accepted pin stays public. */

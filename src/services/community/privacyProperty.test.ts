@@ -1,3 +1,4 @@
+import {uniq} from 'es-toolkit';
 import fc from 'fast-check';
 
 import {findCachedPin} from '@/database/communityPinCacheRepository';
@@ -7,6 +8,7 @@ import {
   createResendDraft,
   getContributionAddress,
 } from '@/models/contribution';
+import {ExpectedError} from '@/models/expectedError';
 
 import {buildPlaceAddress} from '../../../dev/testing/builders';
 import {
@@ -19,7 +21,6 @@ import {
   type TestContext,
 } from '../../../dev/testing/createTestContext';
 import {deleteAccount, signIn, signOut} from '../account/accountService';
-import {reportError} from '../errorReporting';
 import {getPlaceDetails} from '../placeService';
 import {refreshCommunityPin} from './communityPinService';
 import {
@@ -32,7 +33,8 @@ const ADDRESS = buildPlaceAddress();
 const CONTRIBUTION_ADDRESS = getContributionAddress(ADDRESS)!;
 // JSON and URL encoding leave it unchanged, unlike the arbitrary text that follows it.
 const PRIVATE_MARKER = 'PRIVATEMARKER';
-const ALLOWED_FIELDS = ['placeKey', 'lat', 'lon', 'label', 'targetPinId'];
+const PROPERTY_OPTIONS = {numRuns: 40};
+const OTHER_CREDENTIALS = {uid: 'other-uid', token: 'other-token'};
 
 type Operation = (testContext: TestContext) => Promise<unknown>;
 
@@ -94,68 +96,97 @@ const stepArbitrary = fc.record({
   operationName: fc.constantFrom(...Object.keys(OPERATIONS)),
   status: fc.oneof(fc.constant(200), fc.constantFrom(400, 401, 409, 429, 503)),
   pin: fc.option(serverPinArbitrary),
+  credentials: fc.constantFrom(TEST_CREDENTIALS, OTHER_CREDENTIALS),
   overlapsNextStep: fc.boolean(),
 });
 
-it('never changes a personal entrance or sends private text, for any sequence of community operations', async () => {
-  let contributionRequestCount = 0;
+const scenarioArbitrary = fc.record({
+  noteText: fc.string({unit: 'grapheme'}),
+  steps: fc.array(stepArbitrary, {minLength: 10, maxLength: 25}),
+});
 
-  await fc.assert(
-    fc.asyncProperty(
-      fc.string({unit: 'grapheme'}),
-      fc.array(stepArbitrary, {minLength: 5, maxLength: 25}),
-      async (noteText, steps) => {
-        const testContext = await createTestContext({
-          isSignedIn: true,
-          places: [
-            {
-              ...ADDRESS,
-              customName: PRIVATE_MARKER,
-              unitNumber: PRIVATE_MARKER,
-              entrance: {label: PRIVATE_MARKER},
-              note: PRIVATE_MARKER + noteText,
-            },
-          ],
-        });
-        const {context, api, fakes} = testContext;
-        const initialDetails = await getPlaceDetails(context, ADDRESS.id);
+type Scenario =
+  typeof scenarioArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 
-        const operations = [];
-        for (const {operationName, status, pin, overlapsNextStep} of steps) {
-          api.resetHandlers();
-          api.onPost('/auth/verify').reply(200, TEST_CREDENTIALS);
-          api.onAny().reply(status, {pin});
-          operations.push(
-            OPERATIONS[operationName]!(testContext).catch(error =>
-              reportError(fakes.crashReporter, error),
-            ),
-          );
-          if (!overlapsNextStep) {
-            await Promise.all(operations);
-          }
-        }
-        await Promise.all(operations);
+async function runScenario({noteText, steps}: Scenario) {
+  const testContext = await createTestContext({
+    isSignedIn: true,
+    places: [
+      {
+        ...ADDRESS,
+        customName: PRIVATE_MARKER,
+        unitNumber: PRIVATE_MARKER,
+        entrance: {label: PRIVATE_MARKER},
+        note: PRIVATE_MARKER + noteText,
+      },
+    ],
+  });
+  const {context, api} = testContext;
+  const initialDetails = await getPlaceDetails(context, ADDRESS.id);
+  // Its request has no stub, so every scenario starts with a queued contribution.
+  await OPERATIONS.shareEntrance!(testContext);
 
-        expect(fakes.crashReporter.errors).toEqual([]);
+  const operations = [];
+  for (const step of steps) {
+    api.resetHandlers();
+    api.onPost('/auth/verify').reply(200, step.credentials);
+    api.onAny().reply(step.status, {pin: step.pin});
+    operations.push(
+      OPERATIONS[step.operationName]!(testContext).catch(error =>
+        expect(error).toBeInstanceOf(ExpectedError),
+      ),
+    );
+    if (!step.overlapsNextStep) {
+      await Promise.all(operations);
+    }
+  }
+  await Promise.all(operations);
+  return {...testContext, initialDetails};
+}
+
+describe('any sequence of community operations', () => {
+  it('leaves the place, its personal entrance and its note unchanged', async () => {
+    await fc.assert(
+      fc.asyncProperty(scenarioArbitrary, async scenario => {
+        const {context, initialDetails} = await runScenario(scenario);
+
         expect(await getPlaceDetails(context, ADDRESS.id)).toEqual(
           initialDetails,
         );
-        for (const {url, params, headers, data} of api.history) {
-          expect(JSON.stringify([url, params, headers, data])).not.toContain(
-            PRIVATE_MARKER,
-          );
-        }
-        for (const {data} of api.history.filter(
-          ({url}) => url === '/contributions',
-        )) {
-          expect(ALLOWED_FIELDS).toEqual(
-            expect.arrayContaining(Object.keys(JSON.parse(data))),
-          );
-          contributionRequestCount++;
-        }
-      },
-    ),
-  );
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
 
-  expect(contributionRequestCount).toBeGreaterThan(50);
+  it('puts no private text in a request', async () => {
+    await fc.assert(
+      fc.asyncProperty(scenarioArbitrary, async scenario => {
+        const {api} = await runScenario(scenario);
+
+        const requests = api.history.map(({url, params, headers, data}) => [
+          url,
+          params,
+          headers,
+          data,
+        ]);
+        expect(JSON.stringify(requests)).not.toContain(PRIVATE_MARKER);
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
+
+  it('sends a contribution only with the token of the account that made it', async () => {
+    await fc.assert(
+      fc.asyncProperty(scenarioArbitrary, async scenario => {
+        const {api} = await runScenario(scenario);
+
+        const firstKey = api.history[0]?.headers?.['Idempotency-Key'];
+        const authorizations = api.history
+          .filter(({headers}) => headers?.['Idempotency-Key'] === firstKey)
+          .map(({headers}) => headers?.Authorization);
+        expect(uniq(authorizations)).toEqual(['Bearer test-token']);
+      }),
+      PROPERTY_OPTIONS,
+    );
+  });
 });

@@ -122,9 +122,7 @@ INSERT INTO contributions VALUES ('contribution-1', 'test-uid', 'correction', 'O
 CREATE INDEX contributionsByAccount ON contributions (uid, placeKey);
 
 CREATE TABLE pinRoles (
-  uid TEXT NOT NULL,
-  communityPinId TEXT NOT NULL,
-  role TEXT NOT NULL CHECK (role IN ('author', 'confirmer')),
-  PRIMARY KEY (uid, communityPinId)
+  communityPinId TEXT PRIMARY KEY,
+  role TEXT NOT NULL CHECK (role IN ('author', 'confirmer'))
 ) STRICT;
-INSERT INTO pinRoles VALUES ('test-uid', 'pin-1', 'confirmer');
+INSERT INTO pinRoles VALUES ('pin-1', 'confirmer');
