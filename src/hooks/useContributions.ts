@@ -32,11 +32,12 @@ export function useUnresolvedContributions(): UseQueryResult<Contribution[]> {
 }
 
 export function usePinRole(
-  communityPinId: string,
+  communityPinId: string | undefined,
 ): UseQueryResult<PinRole | null> {
   const {database} = useServiceContext();
   return useQuery({
     queryKey: ['contributions', 'pinRole', communityPinId],
-    queryFn: () => findPinRole(database, communityPinId),
+    queryFn: () =>
+      communityPinId ? findPinRole(database, communityPinId) : null,
   });
 }

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 
 import {showSaveErrorToast} from '@/components/showToast';
+import {useContributions} from '@/hooks/useContributions';
 import {useServiceMutation} from '@/hooks/useServiceMutation';
 import type {Contribution} from '@/models/contribution';
 import {removeContribution} from '@/services/community/contributionQueue';
@@ -25,6 +26,10 @@ export function DeleteContributionSheet({
   isOpen,
   onClose,
 }: ContributionSheetProps): ReactElement {
+  // A retry can publish the contribution while this sheet is open.
+  const {state} =
+    useContributions().data?.find(({id}) => id === contribution.id) ??
+    contribution;
   const removal = useServiceMutation(removeContribution, {
     onError: showSaveErrorToast,
     onSettled: onClose,
@@ -33,7 +38,7 @@ export function DeleteContributionSheet({
     <ConfirmationSheet
       isOpen={isOpen}
       title="Delete this contribution?"
-      message={`${CONSEQUENCES[contribution.state]} Your own entrance and note are not affected.`}
+      message={`${CONSEQUENCES[state]} Your own entrance and note are not affected.`}
       cancelLabel="Keep"
       confirmLabel="Delete"
       isDestructive

@@ -3,6 +3,8 @@ import type {ReactElement} from 'react';
 import {ResendReview} from '@/components/contribution/ResendReview';
 import {useSubmitContribution} from '@/components/contribution/useSubmitContribution';
 import {showSaveErrorToast} from '@/components/showToast';
+import {useServiceMutation} from '@/hooks/useServiceMutation';
+import {removeContribution} from '@/services/community/contributionQueue';
 
 import type {ContributionSheetProps} from './DeleteContributionSheet';
 import {ModalSheet} from './ModalSheet';
@@ -13,6 +15,7 @@ export function ResendContributionSheet({
   onClose,
 }: ContributionSheetProps): ReactElement {
   const submission = useSubmitContribution();
+  const removal = useServiceMutation(removeContribution);
   return (
     <ModalSheet
       isOpen={isOpen}
@@ -24,6 +27,10 @@ export function ResendContributionSheet({
         onResend={draft => {
           onClose();
           submission.mutate(draft, {onError: showSaveErrorToast});
+        }}
+        onDelete={() => {
+          onClose();
+          removal.mutate(contribution.id, {onError: showSaveErrorToast});
         }}
       />
     </ModalSheet>

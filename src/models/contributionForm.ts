@@ -1,6 +1,6 @@
 import {z} from 'zod';
 
-import type {ContributionDraft} from './contribution';
+import type {PinContent} from './communityPin';
 import type {Coordinates} from './coordinates';
 import {
   calculateDistanceMeters,
@@ -20,14 +20,17 @@ export function normalizePublicLabel(text: string): string | null {
 
 /** Returns why the Contribute sheet cannot send `draft`, in the user's words, or null. */
 export function findDraftError(
-  draft: ContributionDraft,
+  draft: PinContent,
   address: Coordinates,
+  targetPin: PinContent | null,
 ): string | null {
-  if (draft.kind === 'confirmation') {
-    return 'Move the pin or change the label first.';
-  }
-  if (isSamePosition(draft, address)) {
+  // With a tolerance, so that an accidental touch cannot reset a pin's confirmations.
+  const isUnmoved = isSamePosition(draft, targetPin ?? address);
+  if (isUnmoved && !targetPin) {
     return 'Move the pin onto the door first.';
+  }
+  if (isUnmoved && draft.label === targetPin?.label) {
+    return 'Move the pin or change the label first.';
   }
   const distanceMeters = calculateDistanceMeters(draft, address);
   return distanceMeters > MAX_ADDRESS_DISTANCE_METERS

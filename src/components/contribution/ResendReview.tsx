@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 
 import {useCommunityPin} from '@/hooks/useCommunityPin';
+import {usePinRole} from '@/hooks/useContributions';
 import {
   createResendDraft,
   type Contribution,
@@ -32,17 +33,27 @@ const RESEND_TEXTS = {
   },
 };
 
+const NO_RESEND_EXPLANATIONS = {
+  removed: 'The pin has been removed, so there is nothing to confirm.',
+  author: 'This is the pin you shared, so there is nothing more to send.',
+  confirmer:
+    'You already confirmed this pin, so there is nothing more to send.',
+};
+
 interface ResendReviewProps {
   contribution: Contribution;
   onResend: (draft: ContributionDraft) => void;
+  onDelete: () => void;
 }
 
-/** Fetches and shows the current pin, so that nobody replaces one unseen. */
+/** Shows the current pin, so that nobody replaces one unseen. */
 export function ResendReview({
   contribution,
   onResend,
+  onDelete,
 }: ResendReviewProps): ReactElement {
   const {pin, status, refresh} = useCommunityPin(contribution.placeKey);
+  const roleQuery = usePinRole(pin?.communityPinId);
   if (status !== 'current') {
     return (
       <ScreenScrollView contentContainerClassName="pb-6 pt-2">
@@ -51,6 +62,8 @@ export function ResendReview({
     );
   }
   const draft = createResendDraft(contribution, pin);
+  const blockingRole = draft?.kind === 'confirmation' ? roleQuery.data : null;
+  const canResend = draft !== null && !blockingRole;
   return (
     <>
       <ScreenScrollView contentContainerClassName="gap-3 pt-2">
@@ -67,19 +80,25 @@ export function ResendReview({
           />
         )}
         <AppText color="textSecondary">
-          {draft
+          {canResend
             ? RESEND_TEXTS[draft.kind].explanation
-            : 'The pin has been removed, so there is nothing to confirm.'}
+            : NO_RESEND_EXPLANATIONS[blockingRole ?? 'removed']}
         </AppText>
       </ScreenScrollView>
-      {draft && (
-        <ScreenFooter>
+      <ScreenFooter>
+        {canResend ? (
           <LabeledButton
             label={RESEND_TEXTS[draft.kind].actionLabel}
             onPress={() => onResend(draft)}
           />
-        </ScreenFooter>
-      )}
+        ) : (
+          <LabeledButton
+            label="Delete this contribution"
+            variant="secondary"
+            onPress={onDelete}
+          />
+        )}
+      </ScreenFooter>
     </>
   );
 }

@@ -5,7 +5,11 @@ import Clock from 'lucide-react-native/icons/clock';
 import Send from 'lucide-react-native/icons/send';
 import {match, P} from 'ts-pattern';
 
-import type {Contribution, ContributionKind} from '@/models/contribution';
+import {
+  hasConflict,
+  type Contribution,
+  type ContributionKind,
+} from '@/models/contribution';
 import {formatDateTime} from '@/models/dateFormats';
 
 import type {Tone} from '../tones';
@@ -64,6 +68,11 @@ export function describeContributionStatus(
 export function describeSubmissionResult(contribution: Contribution): string {
   return match(contribution)
     .with({state: 'accepted'}, ({kind}) => ACCEPTANCE_MESSAGES[kind])
+    .when(
+      hasConflict,
+      () =>
+        'The community pin has changed. Review and resend yours under Community.',
+    )
     .with(
       {state: 'rejected'},
       ({error}) => `Not accepted. ${error ?? DEFAULT_REJECTION_REASON}`,

@@ -1,8 +1,11 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {moveCoordinates} from '@/models/geometry';
 
 import {buildServerPin} from '../../../dev/testing/communityBuilders';
+import {TEST_CREDENTIALS} from '../../../dev/testing/createTestContext';
+import {deferReply} from '../../../dev/testing/deferReply';
+import {emitAppState} from '../../../dev/testing/emitAppState';
 import {
   findButton,
   renderCommunityLayer,
@@ -10,8 +13,11 @@ import {
 
 async function renderSheet({hasPin = true} = {}) {
   const app = await renderCommunityLayer({
-    prepare: ({api}) =>
-      api.onAny().reply(200, {pin: hasPin ? buildServerPin() : null}),
+    prepare: ({api}) => {
+      const body = {pin: hasPin ? buildServerPin() : null};
+      api.onGet('/pins').reply(200, body);
+      api.onPost('/contributions').reply(200, body);
+    },
   });
   await app.user.press(
     await findButton(hasPin ? 'Suggest correction' : 'Share new entrance'),
@@ -59,7 +65,7 @@ it('warns about a sensitive label', async () => {
 
   await user.paste(labelField, 'Gate 4821');
 
-  expect(screen.getByText(/Everyone can see this label/)).toBeOnTheScreen();
+  expect(screen.getByText(/This label is public/)).toBeOnTheScreen();
 });
 
 it.each([
@@ -116,7 +122,7 @@ it('keeps the form when the contribution cannot be stored', async () => {
 it('shows the daily limit on the place after 429', async () => {
   const {user, api, movePinNorth} = await renderSheet();
   api
-    .onPost()
+    .onPost('/contributions')
     .reply(429, {code: 'daily_limit_reached'}, {'retry-after': '3600'});
   await movePinNorth(20);
 
@@ -136,4 +142,44 @@ it('asks before discarding a moved pin', async () => {
   await user.press(await findButton('Close'));
 
   expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+});
+
+it('closes without waiting for a slow response', async () => {
+  const {user, api, movePinNorth} = await renderSheet();
+  api.resetHandlers();
+  const request = deferReply(api.onPost('/contributions'));
+  await movePinNorth(20);
+
+  await user.press(await findButton('Send correction'));
+
+  expect(await screen.findByText('Sending')).toBeVisible();
+  (await request)(503);
+});
+
+it('keeps the form through a sign-in after the session expires', async () => {
+  const {user, api, fakes, labelField} = await renderSheet();
+  api.onPost(/auth/).reply(200, TEST_CREDENTIALS);
+  await user.paste(labelField, 'West lobby');
+  fakes.secureStorage.credentials = null;
+  await emitAppState('active');
+
+  await user.press(await findButton('Sign in to send'));
+  await user.press(await findButton('Send code'));
+  fireEvent.changeText(await screen.findByLabelText('6-digit code'), '407215');
+  await user.press(await findButton('Send correction'));
+
+  await screen.findByText('Correction sent. Thank you!');
+  expect(JSON.parse(api.history.post.at(-1)?.data).label).toBe('West lobby');
+});
+
+it('says where to resend a correction that conflicts', async () => {
+  const {user, api, movePinNorth} = await renderSheet();
+  api.onPost('/contributions').reply(409, {code: 'stale_target_pin'});
+  await movePinNorth(20);
+
+  await user.press(await findButton('Send correction'));
+
+  expect(
+    await screen.findByText(/resend yours under Community/),
+  ).toBeOnTheScreen();
 });

@@ -4,6 +4,7 @@ import {useState, type ReactElement} from 'react';
 import {CommunityPinPlaceholder} from '@/components/contribution/CommunityPinPlaceholder';
 import {ScreenScrollView} from '@/components/ScreenScrollView';
 import {useCommunityPin} from '@/hooks/useCommunityPin';
+import {useIsCompactWindow} from '@/hooks/useIsCompactWindow';
 import {usePlaceDetails} from '@/hooks/usePlaces';
 import {SheetScreen} from '@/modals/SheetScreen';
 import type {CommunityPinCache} from '@/models/communityPin';
@@ -22,6 +23,9 @@ export function ContributeScreen({
     contributionAddress,
     `Contribute requires a providerRef: placeId=${address.id}`,
   );
+  const subtitle = useIsCompactWindow()
+    ? undefined
+    : contributionAddress.addressText;
   const entrance = usePlaceDetails(address.id).data?.entrance;
   const {pin, status, refresh} = useCommunityPin(address.providerRef);
 
@@ -33,9 +37,7 @@ export function ContributeScreen({
 
   if (targetPin === undefined) {
     return (
-      <SheetScreen
-        title="Contribute"
-        subtitle={contributionAddress.addressText}>
+      <SheetScreen title="Contribute" subtitle={subtitle}>
         <ScreenScrollView contentContainerClassName="py-6">
           <CommunityPinPlaceholder status="loading" onRetry={refresh} />
         </ScreenScrollView>
@@ -45,7 +47,7 @@ export function ContributeScreen({
   return (
     <SheetScreen
       title={targetPin ? 'Suggest correction' : 'Share new entrance'}
-      subtitle={contributionAddress.addressText}>
+      subtitle={subtitle}>
       <ContributeForm
         contributionAddress={contributionAddress}
         addressCoordinates={getAddressCoordinates(address)}

@@ -2,6 +2,7 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useForm, type Control} from 'react-hook-form';
+import {useDebounce} from 'use-debounce';
 
 import {useSubmitContribution} from '@/components/contribution/useSubmitContribution';
 import {
@@ -21,6 +22,9 @@ import {
 } from '@/models/contributionForm';
 import type {Coordinates} from '@/models/coordinates';
 import {isFarFromAddress} from '@/models/geometry';
+
+// After it, the sheet closes and the place shows the contribution's status.
+const RESPONSE_WAIT_MS = 3000;
 
 export interface ContributeTarget {
   contributionAddress: ContributionAddress;
@@ -65,11 +69,13 @@ export function useContributeForm({
   });
   const label = watch('label');
 
+  const [isResponseLate] = useDebounce(submission.isPending, RESPONSE_WAIT_MS);
+  const shouldClose = submission.isSuccess || isResponseLate;
   useEffect(() => {
-    if (submission.isSuccess) {
+    if (shouldClose) {
       navigation.goBack();
     }
-  }, [submission.isSuccess, navigation]);
+  }, [shouldClose, navigation]);
 
   function createDraft(
     coordinates: Coordinates,
@@ -82,7 +88,7 @@ export function useContributeForm({
   const submitForm = handleSubmit(async values => {
     const {coordinates} = await picker.readPosition();
     const draft = createDraft(coordinates, values.label);
-    if (findDraftError(draft, addressCoordinates)) {
+    if (findDraftError(draft, addressCoordinates, targetPin)) {
       return;
     }
     if (isFarFromAddress(draft, addressCoordinates)) {
@@ -101,6 +107,7 @@ export function useContributeForm({
       ? findDraftError(
           createDraft(picker.coordinates, label),
           addressCoordinates,
+          targetPin,
         )
       : null,
     hasUnsentChanges: (picker.hasMoved || isDirty) && !isStored,

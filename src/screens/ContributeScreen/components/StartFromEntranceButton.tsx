@@ -1,22 +1,22 @@
 import type {ReactElement} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 
 import {AppIcon} from '@/components/AppIcon';
 import {AppText} from '@/components/AppText';
 import {LAYER_ICONS} from '@/components/EntrancePin';
 import {PressableSurface} from '@/components/PressableSurface';
+import {useIsCompactWindow} from '@/hooks/useIsCompactWindow';
 import {FLOATING_SHADOW} from '@/theme/tokens';
 
 const LABEL = 'Start from my entrance';
-// In a shorter window the map is so low that the full label would cover the pin.
-const MIN_FULL_LABEL_WINDOW_HEIGHT = 640;
 
 export function StartFromEntranceButton({
   onPress,
 }: {
   onPress: () => void;
 }): ReactElement {
-  const isCompact = useWindowDimensions().height < MIN_FULL_LABEL_WINDOW_HEIGHT;
+  // A compact window's map is so low that the full label would cover the pin.
+  const isCompact = useIsCompactWindow();
   return (
     <PressableSurface
       aria-label={LABEL}

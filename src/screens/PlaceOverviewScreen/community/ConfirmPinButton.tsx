@@ -10,6 +10,7 @@ import {
   createContributionDraft,
   type ContributionAddress,
 } from '@/models/contribution';
+import {mergeClassNames} from '@/theme/mergeClassNames';
 
 const ROLE_LABELS = {author: 'Your pin', confirmer: 'Confirmed'};
 
@@ -32,12 +33,8 @@ export function ConfirmPinButton({
 
   function confirmPin(): void {
     if (checkRequirements()) {
-      submission.mutate(
-        createContributionDraft(contributionAddress, pin, pin),
-        {
-          onError: showSaveErrorToast,
-        },
-      );
+      const draft = createContributionDraft(contributionAddress, pin, pin);
+      submission.mutate(draft, {onError: showSaveErrorToast});
     }
   }
 
@@ -50,7 +47,11 @@ export function ConfirmPinButton({
       isDisabled={role !== null || !isAddressResolved}
       isLoading={submission.isPending}
       onPress={confirmPin}
-      className="max-w-full grow px-3"
+      // With a role, the label is a status and must stay legible.
+      className={mergeClassNames(
+        'max-w-full grow px-3',
+        role && 'border-successTint bg-successTint opacity-100',
+      )}
     />
   );
 }
