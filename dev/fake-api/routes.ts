@@ -4,6 +4,7 @@ import {omit} from 'es-toolkit';
 import {Hono} from 'hono';
 
 import type {components} from '@/api/generated/schema';
+import {hasSameContent} from '@/models/communityPin';
 
 import sampleAddresses from '../fake-geocoder/addresses.json';
 import {formatAddressLine, formatProviderRef} from '../sampleAddresses';
@@ -36,6 +37,17 @@ function searchSampleAddresses(
         `${addressLine} ${city}`.toLowerCase().includes(word),
       ),
     );
+}
+
+function applyContribution(
+  {placeKey, lat, lon, label = null}: Schemas['ContributionRequest'],
+  currentPin: Schemas['CommunityPin'] | undefined,
+): Schemas['CommunityPin'] {
+  const content = {lat, lon, label};
+  const updatedAt = new Date().toISOString();
+  return currentPin && hasSameContent(currentPin, content)
+    ? {...currentPin, confirmations: currentPin.confirmations + 1, updatedAt}
+    : {...content, id: randomUUID(), placeKey, confirmations: 0, updatedAt};
 }
 
 /** The success path of each route, for a single account. No business rule is applied. */
@@ -73,34 +85,13 @@ export function createRoutes({
       return context.json({pin} satisfies Schemas['PinResponse']);
     })
     .post('/contributions', async context => {
-      const {
-        placeKey,
-        lat,
-        lon,
-        label = null,
-      } = await context.req.json<Schemas['ContributionRequest']>();
-      const currentPin = pinsByPlaceKey.get(placeKey);
-      const updatedAt = new Date().toISOString();
-      const pin =
-        currentPin?.lat === lat &&
-        currentPin.lon === lon &&
-        currentPin.label === label
-          ? {
-              ...currentPin,
-              confirmations: currentPin.confirmations + 1,
-              updatedAt,
-            }
-          : {
-              id: randomUUID(),
-              placeKey,
-              lat,
-              lon,
-              label,
-              confirmations: 0,
-              updatedAt,
-            };
-      pinsByPlaceKey.set(placeKey, pin);
-      onPinChange(placeKey);
+      const request = await context.req.json<Schemas['ContributionRequest']>();
+      const pin = applyContribution(
+        request,
+        pinsByPlaceKey.get(request.placeKey),
+      );
+      pinsByPlaceKey.set(pin.placeKey, pin);
+      onPinChange(pin.placeKey);
       return context.json({pin} satisfies Schemas['PinResponse']);
     })
     .post('/auth/request', async context => {

@@ -1,4 +1,10 @@
+import {once} from 'node:events';
+
+import {WebSocket} from 'ws';
+
 import {startFakeApi} from './server';
+
+const CONTRIBUTION = {placeKey: 'key', lat: 40, lon: -83, label: 'Dock'};
 
 let fakeApi: Awaited<ReturnType<typeof startFakeApi>>;
 
@@ -25,13 +31,27 @@ it('searches the sample addresses of the selected state', async () => {
 });
 
 it('serves a contributed pin', async () => {
-  const contribution = {placeKey: 'key', lat: 40, lon: -83, label: 'Dock'};
+  await sendRequest('POST', '/contributions', CONTRIBUTION);
 
-  await sendRequest('POST', '/contributions', contribution);
+  expect((await getJson('/pins?placeKey=key')).pin).toMatchObject(CONTRIBUTION);
+});
 
-  expect(await getJson('/pins?placeKey=key')).toMatchObject({
-    pin: contribution,
-  });
+it('counts a repeated contribution as a confirmation', async () => {
+  await sendRequest('POST', '/contributions', CONTRIBUTION);
+  await sendRequest('POST', '/contributions', CONTRIBUTION);
+
+  expect((await getJson('/pins?placeKey=key')).pin.confirmations).toBe(1);
+});
+
+it('announces a contribution to a subscriber', async () => {
+  const socket = new WebSocket(`${fakeApi.url}/pins/live?placeKey=key`);
+  await once(socket, 'open');
+  const announcement = once(socket, 'message');
+
+  await sendRequest('POST', '/contributions', CONTRIBUTION);
+
+  const [message] = await announcement;
+  expect(JSON.parse(message)).toEqual({placeKey: 'key'});
 });
 
 it('serves an uploaded snapshot', async () => {

@@ -97,6 +97,8 @@ export async function startFakeApi({
         socket,
         new URL(request.url ?? '', url).searchParams.get('placeKey'),
       );
+      // Without a listener, a malformed frame would end the process.
+      socket.on('error', () => socket.terminate());
       socket.on('close', () => placeKeysBySocket.delete(socket));
     },
   );

@@ -66,17 +66,18 @@ export async function startDjangoBackend(
       createCeleryCommand('beat', [`--schedule=${schedulePath}`], environment),
     );
   }
-  await Promise.all([
-    group.startService(
-      createDaphneCommand('api', apiHost, apiPort, environment),
-      apiPort,
-    ),
-    adminPort &&
-      group.startService(
-        createDaphneCommand('admin', LOOPBACK_HOST, adminPort, environment),
-        adminPort,
-      ),
-  ]);
+  const apiCommand = createDaphneCommand('api', apiHost, apiPort, environment);
+  const startupTasks = [group.startService(apiCommand, apiPort)];
+  if (adminPort !== undefined) {
+    const adminCommand = createDaphneCommand(
+      'admin',
+      LOOPBACK_HOST,
+      adminPort,
+      environment,
+    );
+    startupTasks.push(group.startService(adminCommand, adminPort));
+  }
+  await Promise.all(startupTasks);
   return {
     name: options.usesCensusGeocoder ? 'census' : 'django',
     apiUrl: formatLoopbackUrl(apiPort),

@@ -30,8 +30,16 @@ function createProcessOptions(command: Command): Options {
   };
 }
 
-function describeExit(name: string, result: ExecaReturnValue): string {
-  return `${name} exited with ${result.signal ?? `code ${result.exitCode}`}.`;
+function describeExit(
+  {name, executable}: Command,
+  {exitCode, signal}: ExecaReturnValue,
+): string {
+  if (signal) {
+    return `${name} exited with ${signal}.`;
+  }
+  return exitCode === undefined
+    ? `${name} could not start: executable=${executable}`
+    : `${name} exited with code ${exitCode}.`;
 }
 
 /** Owns processes and other resources, and releases them in reverse order. */
@@ -69,9 +77,7 @@ export class ServiceGroup {
       console.log(`[${command.name}] ${line}`),
     );
     const exit = subprocess.then(result =>
-      this.abortController.abort(
-        new StackError(describeExit(command.name, result)),
-      ),
+      this.abortController.abort(new StackError(describeExit(command, result))),
     );
     this.addCleanup(() => {
       subprocess.kill();
@@ -115,7 +121,7 @@ export async function runCommand(command: Command): Promise<string> {
     createProcessOptions(command),
   );
   if (result.failed) {
-    throw new StackError(result.stderr || describeExit(command.name, result));
+    throw new StackError(result.stderr || describeExit(command, result));
   }
   return result.stdout;
 }
