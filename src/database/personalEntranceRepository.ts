@@ -18,12 +18,6 @@ export async function findPersonalEntrance(
   return entrance ?? null;
 }
 
-export function listPersonalEntrances(
-  executor: SqlExecutor,
-): Promise<PersonalEntrance[]> {
-  return executor.execute('SELECT * FROM personalEntrances ORDER BY placeId');
-}
-
 /** ESLint restricts this function to the Entrance Editor's service and to restores. */
 export async function upsertPersonalEntrances(
   executor: SqlExecutor,

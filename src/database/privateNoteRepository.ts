@@ -15,12 +15,6 @@ export async function findPrivateNote(
   return note ?? null;
 }
 
-export function listPrivateNotes(
-  executor: SqlExecutor,
-): Promise<PrivateNote[]> {
-  return executor.execute('SELECT * FROM privateNotes ORDER BY placeId');
-}
-
 export async function upsertPrivateNotes(
   executor: SqlExecutor,
   notes: readonly PrivateNote[],

@@ -35,16 +35,6 @@ export async function findSavedPlace(
   return row ? parseSavedPlaceRow(row) : null;
 }
 
-/** Also lists the places in Recently deleted. */
-export async function listSavedPlaces(
-  executor: SqlExecutor,
-): Promise<SavedPlace[]> {
-  const rows = await executor.execute<SavedPlaceRow>(
-    `SELECT ${SAVED_PLACE_COLUMNS} FROM savedPlaces ORDER BY id`,
-  );
-  return rows.map(parseSavedPlaceRow);
-}
-
 /** Excludes the places in Recently deleted. */
 export function countActivePlaces(executor: SqlExecutor): Promise<number> {
   // An unfiltered count(*) reads page headers only; a filtered one visits each row.

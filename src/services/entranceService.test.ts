@@ -1,5 +1,5 @@
 import {findPersonalEntrance} from '@/database/personalEntranceRepository';
-import {listSavedPlaces} from '@/database/savedPlaceRepository';
+import {countActivePlaces} from '@/database/savedPlaceRepository';
 
 import {removeEntrance, saveEntrance} from './entranceService';
 import {getPlaceDetails} from './placeService';
@@ -34,7 +34,7 @@ describe('saveEntrance', () => {
 
     await expect(saveEntrance(context, input)).rejects.toThrow();
 
-    expect(await listSavedPlaces(context.database)).toEqual([]);
+    expect(await countActivePlaces(context.database)).toBe(0);
   });
 
   it('creates one place for two concurrent saves', async () => {
@@ -45,7 +45,7 @@ describe('saveEntrance', () => {
       saveEntrance(context, input),
     ]);
 
-    expect(await listSavedPlaces(context.database)).toHaveLength(1);
+    expect(await countActivePlaces(context.database)).toBe(1);
   });
 
   it('leaves a saved place and its note unchanged', async () => {

@@ -1,6 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 
-import {listSavedPlaces} from '@/database/savedPlaceRepository';
+import {listPlaceRecords} from '@/database/placeRecords';
 
 import {renderApp} from '../../../dev/testing/renderApp';
 
@@ -40,7 +40,7 @@ it.each(['working', 'no-key'])(
     await saveAtCurrentLocation();
 
     await screen.findByText('Mine');
-    expect(await listSavedPlaces(context.database)).toEqual([
+    expect((await listPlaceRecords(context.database)).places).toEqual([
       expect.objectContaining({
         addressLine: '9 Depot Rd',
         city: 'Xenia',
@@ -62,7 +62,7 @@ it('refuses a position chosen with the whole state in view', async () => {
   await pressButton('Save place');
 
   await screen.findByText(/^It needs a position/);
-  expect(await listSavedPlaces(context.database)).toEqual([]);
+  expect((await listPlaceRecords(context.database)).places).toEqual([]);
 });
 
 it('keeps the typed text without a map or a location', async () => {

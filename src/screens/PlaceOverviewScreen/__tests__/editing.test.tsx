@@ -1,7 +1,10 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
 import {findPrivateNote} from '@/database/privateNoteRepository';
-import {findSavedPlace, listSavedPlaces} from '@/database/savedPlaceRepository';
+import {
+  countActivePlaces,
+  findSavedPlace,
+} from '@/database/savedPlaceRepository';
 
 import {ADDRESS, openSavedPlace} from './openSavedPlace';
 
@@ -106,7 +109,7 @@ describe('Add another door here', () => {
     fireEvent.press(addButton);
     await screen.findByRole('heading', {name: 'Pharmacy'});
 
-    expect(await listSavedPlaces(context.database)).toHaveLength(2);
+    expect(await countActivePlaces(context.database)).toBe(2);
   });
 
   it('requires a unit or a name', async () => {

@@ -1,6 +1,6 @@
 import {screen, waitFor} from '@testing-library/react-native';
 
-import {listPersonalEntrances} from '@/database/personalEntranceRepository';
+import {listPlaceRecords} from '@/database/placeRecords';
 
 import {
   buildCachedPin,
@@ -137,7 +137,7 @@ describe('actions', () => {
         lon,
       }),
     );
-    expect(await listPersonalEntrances(context.database)).toEqual([]);
+    expect((await listPlaceRecords(context.database)).entrances).toEqual([]);
   });
 
   it.each([
