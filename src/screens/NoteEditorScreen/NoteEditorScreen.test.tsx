@@ -3,6 +3,7 @@ import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {findNoteDraft} from '@/database/noteDraftRepository';
 import {findPrivateNote} from '@/database/privateNoteRepository';
 
+import {pressButton} from '../../../dev/testing/backup/settingsNavigation';
 import {emitAppState} from '../../../dev/testing/emitAppState';
 import {renderApp} from '../../../dev/testing/renderApp';
 
@@ -11,10 +12,6 @@ const place = {
   note: 'Ring twice',
   lastVisitedAt: '2026-02-01T00:00:00.000Z',
 };
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', {name}));
-}
 
 function getNoteField() {
   return screen.getByLabelText('Private note');

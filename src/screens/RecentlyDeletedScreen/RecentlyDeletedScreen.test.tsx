@@ -1,9 +1,10 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import dayjs from 'dayjs';
 
 import {listDeletedPlaceIds} from '@/database/deletedPlaceRepository';
 import {countActivePlaces} from '@/database/savedPlaceRepository';
 
+import {pressButton} from '../../../dev/testing/backup/settingsNavigation';
 import {renderApp} from '../../../dev/testing/renderApp';
 
 function buildDeletedPlace(name: string, ageDays: number) {
@@ -14,10 +15,6 @@ function buildDeletedPlace(name: string, ageDays: number) {
       .subtract(ageDays * 24, 'hour')
       .toISOString(),
   };
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', {name}));
 }
 
 async function renderRecentlyDeleted(
