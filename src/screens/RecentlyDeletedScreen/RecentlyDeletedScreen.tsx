@@ -2,10 +2,11 @@ import {FlashList} from '@shopify/flash-list';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
-import {useThrottledCallback} from 'use-debounce';
 
 import {AppText} from '@/components/AppText';
+import {DoubleTapBlocker} from '@/components/DoubleTapBlocker';
 import {EmptyState} from '@/components/EmptyState';
+import {FlashListCell} from '@/components/FlashListCell';
 import {IconTile} from '@/components/IconTile';
 import {ScreenContainer} from '@/components/ScreenContainer';
 import {ScreenHeader} from '@/components/ScreenHeader';
@@ -25,7 +26,6 @@ import {
 } from './components/ErasePlacesSheet';
 
 const RETENTION_MESSAGE = `A place you delete stays here for ${DELETED_PLACE_RETENTION_DAYS} days with its entrance pin and note. Then it is erased.`;
-const DOUBLE_TAP_INTERVAL_MS = 400;
 
 export function RecentlyDeletedScreen(): ReactElement {
   const {places, hasReadFailed, loadNextPage, retryRead} = useDeletedPlaces();
@@ -35,12 +35,6 @@ export function RecentlyDeletedScreen(): ReactElement {
     onError: showSaveErrorToast,
     onSuccess: () => showToast('Restored to Saved'),
   });
-  // The next card moves under the finger, so a double tap would restore it too.
-  const restorePlace = useThrottledCallback(
-    (placeId: string) => restoreMutation.mutate(placeId),
-    DOUBLE_TAP_INTERVAL_MS,
-    {trailing: false},
-  );
   const hasPlaces = Boolean(places?.length);
 
   function requestErasure(target: EraseTarget): void {
@@ -82,6 +76,7 @@ export function RecentlyDeletedScreen(): ReactElement {
           keyExtractor={({id}) => id}
           maintainVisibleContentPosition={{disabled: true}}
           onEndReached={loadNextPage}
+          CellRendererComponent={FlashListCell}
           ListHeaderComponent={
             <AppText
               variant="caption"
@@ -93,7 +88,7 @@ export function RecentlyDeletedScreen(): ReactElement {
           renderItem={({item: place}) => (
             <DeletedPlaceCard
               place={place}
-              onRestore={() => restorePlace(place.id)}
+              onRestore={() => restoreMutation.mutate(place.id)}
               onErase={() => requestErasure(place)}
             />
           )}
@@ -104,6 +99,8 @@ export function RecentlyDeletedScreen(): ReactElement {
         target={eraseTarget}
         onClose={() => setIsSheetOpen(false)}
       />
+      {/* The next card moves under the finger, so a double tap would restore it too. */}
+      <DoubleTapBlocker key={places?.length} />
     </ScreenContainer>
   );
 }

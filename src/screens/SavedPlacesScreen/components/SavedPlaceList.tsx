@@ -9,6 +9,7 @@ import {
 } from 'react';
 import {Keyboard} from 'react-native';
 
+import {FlashListCell} from '@/components/FlashListCell';
 import {useOpenPlace} from '@/hooks/useOpenPlace';
 import {DeletePlaceSheet} from '@/modals/DeletePlaceSheet';
 import type {Coordinates} from '@/models/coordinates';
@@ -77,6 +78,7 @@ export function SavedPlaceList({
         maintainVisibleContentPosition={{disabled: true}}
         onEndReached={onEndReached}
         onEndReachedThreshold={2}
+        CellRendererComponent={FlashListCell}
         ListHeaderComponent={header}
         ListEmptyComponent={emptyState}
         renderItem={({item: place}) => (
