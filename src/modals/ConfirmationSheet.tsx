@@ -17,7 +17,6 @@ interface ConfirmationSheetProps {
   onCancel: () => void;
   isDestructive?: boolean;
   isConfirming?: boolean;
-  isConfirmDisabled?: boolean;
   /** Content below the message, such as an error banner. */
   children?: ReactNode;
 }
@@ -32,7 +31,6 @@ export function ConfirmationSheet({
   onCancel,
   isDestructive = false,
   isConfirming = false,
-  isConfirmDisabled = false,
   children,
 }: ConfirmationSheetProps): ReactElement {
   return (
@@ -58,7 +56,6 @@ export function ConfirmationSheet({
           label={confirmLabel}
           variant={isDestructive ? 'danger' : 'primary'}
           isLoading={isConfirming}
-          isDisabled={isConfirmDisabled}
           onPress={onConfirm}
           className="min-w-[47%] max-w-full grow"
         />

@@ -6,7 +6,6 @@ import {LabeledButton} from '@/components/LabeledButton';
 import {ScreenFooter} from '@/components/ScreenFooter';
 import {ScreenScrollView} from '@/components/ScreenScrollView';
 import {StatusBanner} from '@/components/StatusBanner';
-import {useDoubleTapGuard} from '@/hooks/useDoubleTapGuard';
 import {formatRelativeDateTime} from '@/models/dateFormats';
 import type {RestoreMode} from '@/models/restorePlan';
 import {formatCount} from '@/models/text';
@@ -37,7 +36,6 @@ export function RestoreSheet({
   const [mode, setMode] = useState<RestoreMode>('merge');
   const isConfirmationOpen =
     flow.step === 'confirming' || flow.step === 'applying';
-  const isGuarded = useDoubleTapGuard(isConfirmationOpen);
 
   const counts = flow.preview.countsByMode[mode];
   const lossMessage = describeLosses(counts);
@@ -48,7 +46,6 @@ export function RestoreSheet({
           message: `${describeChanges(counts)} Note drafts and Recently deleted are cleared. This cannot be undone.`,
           confirmLabel: 'Replace',
           isDestructive: true,
-          isConfirmDisabled: isGuarded,
         }
       : {
           title: `Merge this ${noun}?`,

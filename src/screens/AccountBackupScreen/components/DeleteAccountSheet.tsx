@@ -2,7 +2,6 @@ import type {ReactElement} from 'react';
 
 import {showToast} from '@/components/showToast';
 import {StatusBanner} from '@/components/StatusBanner';
-import {useDoubleTapGuard} from '@/hooks/useDoubleTapGuard';
 import {useServiceMutation} from '@/hooks/useServiceMutation';
 import {ConfirmationSheet} from '@/modals/ConfirmationSheet';
 import {deleteAccount} from '@/services/account/accountService';
@@ -16,7 +15,6 @@ export function DeleteAccountSheet({
   isOpen,
   onClose,
 }: DeleteAccountSheetProps): ReactElement {
-  const isGuarded = useDoubleTapGuard(isOpen);
   const deleteMutation = useServiceMutation(deleteAccount, {
     onSuccess: () => showToast('Account deleted'),
   });
@@ -35,7 +33,6 @@ export function DeleteAccountSheet({
       message="Your account and all its backups, from every phone, are deleted for good. Entrances you shared stay, with no link to you. Places on this phone are kept."
       confirmLabel="Delete account"
       isDestructive
-      isConfirmDisabled={isGuarded}
       isConfirming={deleteMutation.isPending}
       onCancel={cancelDeletion}
       onConfirm={deleteMutation.mutate}>
