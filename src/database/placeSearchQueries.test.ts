@@ -24,6 +24,8 @@ async function searchNames(query, places = PLACES) {
 it.each([
   '100 East Main Street, Suite 4',
   '100 Main St TX',
+  '100 Main St Columbus Ohio 43',
+  'Attn Receiving 100 East Main Street, Suite 4 Columbus, OH 43215',
   '100 Main St Tex',
   '100 Main St West Virginia',
   '100 Main Stre',

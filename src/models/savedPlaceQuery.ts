@@ -2,17 +2,24 @@ import {uniqBy} from 'es-toolkit';
 
 import {listSpellings, splitWords} from './addressWords';
 import {formatIndexWord} from './placeIndexText';
-import {removeCountryAndPostcode, removeUnit} from './typedAddress';
+import {
+  removeCountryAndPostcode,
+  removeLeadingName,
+  removeUnit,
+} from './typedAddress';
 import {getStateName, STATE_CODES} from './usStates';
 
+const STATE_SPELLINGS = [...STATE_CODES, ...STATE_CODES.map(getStateName)].map(
+  spelling => spelling.toLowerCase(),
+);
 const OPTIONAL_ENDINGS = [
-  ...STATE_CODES,
-  ...STATE_CODES.map(getStateName),
+  ...STATE_SPELLINGS,
   'apartment',
   'apt',
   'suite',
   'unit',
-].map(ending => ending.toLowerCase());
+];
+const PARTIAL_POSTCODE = / \d{1,4}$/;
 
 /** True for "100 Main" but not for "100" or "100 North". */
 function hasStreetName(words: string[]): boolean {
@@ -21,13 +28,14 @@ function hasStreetName(words: string[]): boolean {
     .some(word => listSpellings(word).every(spelling => spelling.length > 2));
 }
 
-/** Removes a final state or unit designator, also while it is partly typed. */
+/** Removes a final state or unit designator, also while it, or a ZIP after the state, is partly typed. */
 function removeOptionalEnding(words: string[]): string[] {
   const endingIndex = words.findIndex((_, index) => {
     const typedEnding = words.slice(index).join(' ');
     return (
       hasStreetName(words.slice(0, index)) &&
-      OPTIONAL_ENDINGS.some(ending => ending.startsWith(typedEnding))
+      (OPTIONAL_ENDINGS.some(ending => ending.startsWith(typedEnding)) ||
+        STATE_SPELLINGS.includes(typedEnding.replace(PARTIAL_POSTCODE, '')))
     );
   });
   return endingIndex === -1 ? words : words.slice(0, endingIndex);
@@ -35,14 +43,15 @@ function removeOptionalEnding(words: string[]): string[] {
 
 /**
  * The word lists to match against saved places, strictest first: the whole
- * query, then without its state, ZIP and country, then also without its unit.
+ * query, then without its state, ZIP and country, then also without its unit
+ * and a leading name.
  */
 export function listQueryVariants(query: string): string[][] {
   const localQuery = removeCountryAndPostcode(query);
   const variants = [
     splitWords(query),
     removeOptionalEnding(splitWords(localQuery)),
-    removeOptionalEnding(splitWords(removeUnit(localQuery))),
+    removeOptionalEnding(splitWords(removeLeadingName(removeUnit(localQuery)))),
   ];
   return uniqBy(
     variants.filter(words => words.length > 0),

@@ -55,6 +55,10 @@ function splitStreetFromCity(text: string): string[] {
     : (STREET_THEN_CITY.exec(text)?.slice(1) ?? [text]);
 }
 
+export function removeLeadingName(query: string): string {
+  return query.replace(LEADING_NAME, '');
+}
+
 export function removeUnit(query: string): string {
   return query.replace(UNIT, ',');
 }
@@ -73,7 +77,7 @@ export function parseTypedAddress(query: string): TypedAddress {
     '',
   );
   const [street = '', ...cityParts] = splitStreetFromCity(
-    queryWithoutUnit.replace(LEADING_NAME, '').replace(TRAILING_POSTCODE, ''),
+    removeLeadingName(queryWithoutUnit).replace(TRAILING_POSTCODE, ''),
   );
   return {
     addressLine: trimSeparators(street),
