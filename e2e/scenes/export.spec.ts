@@ -1,3 +1,4 @@
+import {CRASH_REPORT_PREFIX} from '../../dev/preview/previewControls';
 import {buildSamplePlaces} from '../../dev/testing/samplePlaces';
 import {
   clickButton,
@@ -19,6 +20,38 @@ test('export', async ({page, phone}) => {
 
   await phone.captureSavedFile(() => clickButton(page, 'Save to Files'));
   await captureScene(page, 'export-saved');
+});
+
+test('canceled and failed save', async ({page, phone}) => {
+  phone.errorMonitor.allowErrorsContaining(CRASH_REPORT_PREFIX);
+  await phone.openApp({places: buildSamplePlaces()});
+  await openSettingsRow(page, 'Export encrypted file');
+  await clickButton(page, 'I saved it');
+  await page.evaluate(() => {
+    window.preview.files.saveFile = async () => 'canceled';
+  });
+  await clickButton(page, 'Save to Files');
+  await page.getByText('That copy was not saved').waitFor();
+  await captureScene(page, 'export-save-canceled');
+
+  await page.evaluate(() => {
+    window.preview.files.saveFile = () => Promise.reject(new Error('ENOSPC'));
+  });
+  await clickButton(page, 'Save to Files');
+  await page.getByText('Could not save the file').waitFor();
+  await captureScene(page, 'export-save-failed');
+});
+
+test('failed export', async ({page, phone}) => {
+  phone.errorMonitor.allowErrorsContaining(CRASH_REPORT_PREFIX);
+  await phone.openApp({places: buildSamplePlaces()});
+  await page.evaluate(() => {
+    crypto.subtle.encrypt = () => Promise.reject(new Error('Out of memory'));
+  });
+  await openSettingsRow(page, 'Export encrypted file');
+  await page.getByText('Could not create the export').waitFor();
+
+  await captureScene(page, 'export-failed');
 });
 
 test('leaving an unsaved export', async ({page, phone}) => {
@@ -65,4 +98,27 @@ test('import', async ({page, phone}) => {
   await submitRecoveryKey(page, recoveryKey);
   await page.getByText('Import 5 places').waitFor();
   await captureScene(page, 'export-import-modes');
+});
+
+test('refused files', async ({page, phone}) => {
+  await phone.openApp();
+  await openSettingsRow(page, 'Import from a file');
+  await phone.pickFile(
+    {name: 'doormark.json', text: '{"format": "entrance-export-v2"}'},
+    () => clickButton(page, 'Choose file'),
+  );
+  await submitRecoveryKey(page, '7KQ2-M9XD-4TWH-B6RN-C3VF-8YGP');
+  await page.getByText('newer version of Doormark').waitFor();
+  await captureScene(page, 'export-import-newer');
+
+  await page.evaluate(() => {
+    window.preview.files.pickFile = async () => ({
+      name: 'video.mp4',
+      sizeBytes: 65 * 1024 * 1024,
+      readText: async () => '',
+    });
+  });
+  await clickButton(page, 'Change file');
+  await page.getByText('over the 64 MB limit').waitFor();
+  await captureScene(page, 'export-import-oversized');
 });
