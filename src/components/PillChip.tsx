@@ -41,7 +41,7 @@ export function PillChip({
           isSelected ? 'border-text bg-text' : 'border-border bg-transparent',
         )}>
         {icon && <AppIcon icon={icon} color={color} size={16} />}
-        <AppText variant="label" color={color}>
+        <AppText variant="label" color={color} maxFontSizeMultiplier={1.5}>
           {label}
         </AppText>
         {trailingIcon && (

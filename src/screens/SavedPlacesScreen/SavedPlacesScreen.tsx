@@ -4,6 +4,7 @@ import {View} from 'react-native';
 
 import {AppText} from '@/components/AppText';
 import {PillChip} from '@/components/PillChip';
+import {ScreenScrollView} from '@/components/ScreenScrollView';
 import {SearchField} from '@/components/SearchField';
 import {ReadErrorBanner} from '@/components/StorageErrorBanner';
 import {TabScreenContainer} from '@/components/TabScreenContainer';
@@ -77,7 +78,12 @@ export function SavedPlacesScreen(): ReactElement {
             value={filterText}
             onChangeText={setFilterText}
           />
-          <View className="flex-row flex-wrap gap-x-2">
+          <ScreenScrollView
+            horizontal
+            alwaysBounceHorizontal={false}
+            showsHorizontalScrollIndicator={false}
+            className="-mx-gutter grow-0"
+            contentContainerClassName="gap-2 pb-0">
             <SortChip isLocating={origin.isLocating} />
             <PillChip
               label="Favorites"
@@ -85,7 +91,7 @@ export function SavedPlacesScreen(): ReactElement {
               isSelected={isFavoritesOnly}
               onPress={() => setIsFavoritesOnly(!isFavoritesOnly)}
             />
-          </View>
+          </ScreenScrollView>
         </View>
       )}
       {(list.hasReadFailed || countQuery.isError) && (

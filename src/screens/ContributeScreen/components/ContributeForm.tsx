@@ -26,7 +26,7 @@ import {StartFromEntranceButton} from './StartFromEntranceButton';
 
 // The sheet without its map, at the default font scale.
 const FORM_HEIGHT_DP = 340;
-const MIN_MAP_HEIGHT_DP = {largeText: 150, regular: 220};
+const MIN_MAP_HEIGHT_DP = {largeText: 150, regular: 200};
 
 interface ContributeFormProps extends ContributeTarget {
   /** Only the position: the private label and the note never reach this form. */

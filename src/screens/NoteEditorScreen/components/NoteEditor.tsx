@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import FilePen from 'lucide-react-native/icons/file-pen';
 import Lock from 'lucide-react-native/icons/lock';
 import {useEffect, useState, type ReactElement} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 
 import {AppIcon} from '@/components/AppIcon';
 import {AppText} from '@/components/AppText';
@@ -14,6 +14,7 @@ import {ScreenFooter} from '@/components/ScreenFooter';
 import {ScreenHeader} from '@/components/ScreenHeader';
 import {ScreenScrollView} from '@/components/ScreenScrollView';
 import {StatusBanner} from '@/components/StatusBanner';
+import {useIsCompactWindow} from '@/hooks/useIsCompactWindow';
 import {DiscardChangesGuard} from '@/modals/DiscardChangesGuard';
 import {getDefaultPlaceName} from '@/models/addressFormats';
 import type {NoteDraft} from '@/models/noteDraft';
@@ -23,9 +24,6 @@ import type {PlaceAddress} from '@/models/savedPlace';
 
 import {useNoteForm} from '../useNoteForm';
 import {NoteNotice} from './NoteNotice';
-
-// Below this, the keyboard and a warning would leave no room for the text.
-const MIN_FULL_LAYOUT_HEIGHT_DP = 660;
 
 interface NoteEditorProps {
   address: PlaceAddress;
@@ -39,8 +37,8 @@ export function NoteEditor({
   draft,
 }: NoteEditorProps): ReactElement {
   const navigation = useNavigation();
-  const {height, fontScale} = useWindowDimensions();
-  const isCompact = height / fontScale < MIN_FULL_LAYOUT_HEIGHT_DP;
+  // In a short window, the keyboard and a warning leave little room for the text.
+  const isCompact = useIsCompactWindow();
   // Both records change while the editor is open, through its own writes.
   const [savedText] = useState(details?.note?.text ?? '');
   const [recoveredDraft] = useState(draft);

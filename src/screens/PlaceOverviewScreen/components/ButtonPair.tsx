@@ -9,7 +9,7 @@ import {
 // At the default font scale. A narrower row holds both labels only without icons.
 const MIN_WINDOW_WIDTH_FOR_ICONS = 360;
 // Larger labels would stack the buttons and leave little room for the note.
-const MAX_LABEL_FONT_SCALE = 1.3;
+const MAX_LABEL_FONT_SCALE = 1.2;
 
 interface ButtonPairProps {
   secondary: LabeledButtonProps;

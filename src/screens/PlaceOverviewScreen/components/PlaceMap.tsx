@@ -5,6 +5,7 @@ import {useWindowDimensions, View} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {AppText} from '@/components/AppText';
 import {EntranceDiagram} from '@/components/map/EntranceDiagram';
 import {EntranceMap} from '@/components/map/EntranceMap';
 import {MapDisplayControls} from '@/components/map/MapDisplayControls';
@@ -30,11 +31,11 @@ import {PlaceToolbar, type PlaceToolbarProps} from './PlaceToolbar';
 const LAYOUTS = {
   regular: {
     windowHeightFraction: 0.37,
-    padding: {top: MAP_TOOLBAR_HEIGHT, bottom: 52, left: 96, right: 96},
+    padding: {top: MAP_TOOLBAR_HEIGHT, bottom: 52, left: 116, right: 96},
   },
   compact: {
     windowHeightFraction: 0.27,
-    padding: {top: 4, bottom: 48, left: 92, right: 148},
+    padding: {top: 4, bottom: 48, left: 116, right: 144},
   },
 };
 
@@ -119,6 +120,15 @@ export function PlaceMap({
           <EntranceDiagram address={address} pin={pin} viewport={viewport} />
         }
       />
+      {display.isFallback && (
+        <AppText
+          variant="footnote"
+          color="textSecondary"
+          maxFontSizeMultiplier={1}
+          className="absolute bottom-9 left-gutter w-20">
+          Map unavailable
+        </AppText>
+      )}
       <PlaceToolbar display={display} {...toolbarProps} />
       <View className="absolute bottom-9 right-4">
         <MapDisplayControls display={display} isHorizontal={isCompact} />

@@ -3,14 +3,10 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
 
-import {AppText} from '@/components/AppText';
 import {IconButton} from '@/components/IconButton';
 import {MapToolbar} from '@/components/map/MapToolbar';
-import {overlayStyles} from '@/components/map/overlayStyles';
 import type {MapDisplay} from '@/components/map/useMapDisplay';
-import {useIsCompactWindow} from '@/hooks/useIsCompactWindow';
 
 export interface PlaceToolbarProps {
   display: MapDisplay;
@@ -26,7 +22,6 @@ export function PlaceToolbar({
   onOpenMenu,
 }: PlaceToolbarProps): ReactElement {
   const navigation = useNavigation();
-  const isCompact = useIsCompactWindow();
   return (
     <MapToolbar display={display}>
       <IconButton
@@ -34,19 +29,8 @@ export function PlaceToolbar({
         icon={ArrowLeft}
         label="Back"
         onPress={navigation.goBack}
+        className="mr-auto"
       />
-      <View
-        style={overlayStyles.decoration}
-        className="min-h-12 flex-1 justify-center pl-1">
-        {display.isFallback && !isCompact && (
-          <AppText
-            variant="footnote"
-            color="textSecondary"
-            maxFontSizeMultiplier={1.3}>
-            Map unavailable
-          </AppText>
-        )}
-      </View>
       <IconButton
         isFloating
         icon={Bookmark}
