@@ -89,6 +89,7 @@ test('a conflicting correction can be resent against the current pin', async ({
   await expect(page.getByRole('dialog').getByText('West lobby')).toBeVisible();
   await pressButton(page, 'Send correction');
 
+  await expect(page.getByRole('dialog')).toBeHidden();
   await expect(
     page.getByText('Dock on the alley', {exact: true}),
   ).toBeVisible();
