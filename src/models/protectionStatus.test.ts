@@ -1,4 +1,4 @@
-import {getProtectionStatus} from './protectionStatus';
+import {getProtectionStatus, isBackupInterrupted} from './protectionStatus';
 import {DEFAULT_SETTINGS, type Settings} from './settings';
 import {buildBackedUpSettings} from '../../dev/testing/backup/backupBuilders';
 
@@ -65,4 +65,21 @@ it.each<[string, Partial<Settings>, object]>([
   expect(
     getProtectionStatus({...DEFAULT_SETTINGS, ...settings}, 3),
   ).toMatchObject(expected);
+});
+
+it.each<[boolean, Partial<Settings>]>([
+  [false, {dataRevision: 2}],
+  [true, {backupFailureReason: 'serverUnavailable'}],
+  [false, {backupEnabled: false, missingSnapshotId: 'own-snapshot'}],
+  [
+    true,
+    {
+      backupEnabled: false,
+      expiredSession: {email: null, wasBackupEnabled: true},
+    },
+  ],
+])('isBackupInterrupted is %s with %j', (expected, settings) => {
+  expect(
+    isBackupInterrupted({...DEFAULT_SETTINGS, ...BACKED_UP, ...settings}),
+  ).toBe(expected);
 });

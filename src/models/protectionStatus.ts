@@ -37,6 +37,13 @@ export function listBackupProblems(settings: Settings): BackupProblem[] {
   return problems;
 }
 
+/** True while the user expects backups to run and they need attention. */
+export function isBackupInterrupted(settings: Settings): boolean {
+  return listBackupProblems(settings).some(
+    ({kind}) => settings.backupEnabled || kind === 'stopped',
+  );
+}
+
 /** Describes the most complete copy of the places that exists outside the app. */
 export function getProtectionStatus(
   settings: Settings,
