@@ -9,6 +9,8 @@ import {View} from 'react-native';
 import {AppIcon} from '@/components/AppIcon';
 import {AppText} from '@/components/AppText';
 import {PressableSurface} from '@/components/PressableSurface';
+import {useSettings} from '@/hooks/useSettings';
+import {isBackupInterrupted} from '@/models/protectionStatus';
 
 import type {TabRoutes} from './routes';
 
@@ -23,6 +25,7 @@ export function AppTabBar({
   navigation,
   insets,
 }: BottomTabBarProps): ReactElement {
+  const settings = useSettings();
   return (
     <View
       role="tablist"
@@ -31,11 +34,15 @@ export function AppTabBar({
       {state.routes.map((route, index) => {
         const isSelected = index === state.index;
         const color = isSelected ? 'personal' : 'textSecondary';
+        const hasBadge =
+          route.name === 'Settings' && isBackupInterrupted(settings);
         return (
           <PressableSurface
             key={route.key}
             role="tab"
-            aria-label={route.name}
+            aria-label={
+              hasBadge ? 'Settings, backup needs attention' : route.name
+            }
             aria-selected={isSelected}
             onPress={() => {
               // `useScrollToTop` listens for this event.
@@ -47,11 +54,16 @@ export function AppTabBar({
               navigation.navigate(route.name);
             }}
             className="min-h-14 flex-1 items-center justify-center gap-0.5 pt-1">
-            <AppIcon
-              icon={TAB_ICONS[route.name as keyof TabRoutes]}
-              color={color}
-              size={24}
-            />
+            <View>
+              <AppIcon
+                icon={TAB_ICONS[route.name as keyof TabRoutes]}
+                color={color}
+                size={24}
+              />
+              {hasBadge && (
+                <View className="absolute -right-1 -top-0.5 h-3 w-3 rounded-full border-2 border-surface bg-danger" />
+              )}
+            </View>
             <AppText
               variant="footnote"
               color={color}
