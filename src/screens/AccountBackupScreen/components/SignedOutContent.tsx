@@ -6,9 +6,9 @@ import type {ReactElement} from 'react';
 
 import {AppText} from '@/components/AppText';
 import {BACKUP_DISCLOSURE} from '@/components/backup/backupMessages';
-import {PageHeading} from '@/components/backup/PageHeading';
 import {InfoRow} from '@/components/InfoRow';
 import {LabeledButton} from '@/components/LabeledButton';
+import {PageHeading} from '@/components/PageHeading';
 import {ScreenFooter} from '@/components/ScreenFooter';
 import {ScreenScrollView} from '@/components/ScreenScrollView';
 import {showSaveErrorToast} from '@/components/showToast';

@@ -5,8 +5,8 @@ import Share from 'lucide-react-native/icons/share';
 import type {ComponentProps, ReactElement} from 'react';
 
 import {FileCard} from '@/components/backup/FileCard';
-import {PageHeading} from '@/components/backup/PageHeading';
 import {LabeledButton} from '@/components/LabeledButton';
+import {PageHeading} from '@/components/PageHeading';
 import {ScreenFooter} from '@/components/ScreenFooter';
 import {ScreenScrollView} from '@/components/ScreenScrollView';
 import {StatusBanner} from '@/components/StatusBanner';

@@ -5,8 +5,8 @@ import {useState, type ReactElement} from 'react';
 import {Platform, View, type TextStyle} from 'react-native';
 
 import {AppText} from '@/components/AppText';
-import {PageHeading} from '@/components/backup/PageHeading';
 import {LabeledButton} from '@/components/LabeledButton';
+import {PageHeading} from '@/components/PageHeading';
 import {ScreenFooter} from '@/components/ScreenFooter';
 import {ScreenScrollView} from '@/components/ScreenScrollView';
 import {StatusBanner} from '@/components/StatusBanner';

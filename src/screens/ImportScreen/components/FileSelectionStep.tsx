@@ -3,9 +3,9 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type {ReactElement} from 'react';
 
-import {PageHeading} from '@/components/backup/PageHeading';
 import {InfoRow} from '@/components/InfoRow';
 import {LabeledButton} from '@/components/LabeledButton';
+import {PageHeading} from '@/components/PageHeading';
 import {ScreenFooter} from '@/components/ScreenFooter';
 import {ScreenScrollView} from '@/components/ScreenScrollView';
 import {StatusBanner} from '@/components/StatusBanner';

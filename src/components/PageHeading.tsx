@@ -1,14 +1,14 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 
 import {useAnnouncement} from '@/hooks/useAnnouncement';
 
-import {AppText} from '../AppText';
+import {AppText} from './AppText';
 
 interface PageHeadingProps {
   stepLabel?: string;
   title: string;
-  description: string;
+  description: ReactNode;
 }
 
 export function PageHeading({
