@@ -72,6 +72,20 @@ describe('saveEntrance', () => {
     ).toMatchObject({label: null});
   });
 
+  it('keeps updatedAt when the pin and label are unchanged', async () => {
+    const updatedAt = '2026-02-01T00:00:00.000Z';
+    const entrance = {...input.coordinates, label: input.label, updatedAt};
+    const {context} = await createTestContext({
+      places: [{...address, entrance}],
+    });
+
+    await saveEntrance(context, input);
+
+    expect(
+      await findPersonalEntrance(context.database, address.id),
+    ).toMatchObject({updatedAt});
+  });
+
   it('advances updatedAt when the stored one is in the future', async () => {
     const {context} = await createTestContext({
       places: [{...address, entrance: {updatedAt: '2099-01-01T00:00:00.000Z'}}],

@@ -7,7 +7,7 @@ import {isPinnedEntrance} from '@/models/personalEntrance';
 import type {PlaceAddress} from '@/models/savedPlace';
 import {getNextUpdatedAt} from '@/models/timestamps';
 
-import {runPlaceEdit} from './placeEdit';
+import {hasChangedFields, runPlaceEdit} from './placeEdit';
 import {ensurePlaceSaved} from './placeService';
 import type {ServiceContext} from './serviceContext';
 
@@ -26,10 +26,13 @@ export async function saveEntrance(
   await runPlaceEdit(context, async transaction => {
     const {id: placeId} = await ensurePlaceSaved(transaction, address);
     const storedEntrance = await findPersonalEntrance(transaction, placeId);
-    const updatedAt = getNextUpdatedAt(storedEntrance?.updatedAt);
-    await upsertPersonalEntrances(transaction, [
-      {placeId, lat, lon, label: label || null, updatedAt},
-    ]);
+    const fields = {lat, lon, label: label || null};
+    if (hasChangedFields(storedEntrance, fields)) {
+      const updatedAt = getNextUpdatedAt(storedEntrance?.updatedAt);
+      await upsertPersonalEntrances(transaction, [
+        {placeId, ...fields, updatedAt},
+      ]);
+    }
   });
 }
 

@@ -14,7 +14,7 @@ import {sanitizeText} from '@/models/text';
 import {getCurrentTimestamp, getNextUpdatedAt} from '@/models/timestamps';
 import type {SqlExecutor} from '@/platform/sql';
 
-import {runPlaceEdit} from './placeEdit';
+import {hasChangedFields, runPlaceEdit} from './placeEdit';
 import {ensurePlaceSaved} from './placeService';
 import type {ServiceContext} from './serviceContext';
 
@@ -85,8 +85,7 @@ export async function saveNote(
     await deletePlaceDraft(transaction, address);
     const {id: placeId} = await ensurePlaceSaved(transaction, address);
     const storedNote = await findPrivateNote(transaction, placeId);
-    // With a new updatedAt, unchanged text would win a Merge over a real edit.
-    if (text !== (storedNote?.text ?? '')) {
+    if (hasChangedFields(storedNote ?? {text: ''}, {text})) {
       const updatedAt = getNextUpdatedAt(storedNote?.updatedAt);
       await upsertPrivateNotes(transaction, [{placeId, text, updatedAt}]);
     }

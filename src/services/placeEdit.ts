@@ -16,3 +16,13 @@ export async function runPlaceEdit<Result>(
   await context.notifyChange('places', 'settings');
   return result;
 }
+
+/** An unchanged record must keep its `updatedAt`, or it would win a Merge over a real edit. */
+export function hasChangedFields(
+  storedRecord: Record<string, unknown> | null,
+  fields: Record<string, unknown>,
+): boolean {
+  return Object.entries(fields).some(
+    ([name, value]) => storedRecord?.[name] !== value,
+  );
+}

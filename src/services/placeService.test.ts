@@ -46,6 +46,18 @@ it('keeps the entrance and note when a place is renamed', async () => {
   });
 });
 
+it('keeps updatedAt when the name is unchanged', async () => {
+  const place = buildSavedPlace();
+  const {context} = await createTestContext({places: [place]});
+
+  await savePlace(context, {
+    address: place,
+    changes: {customName: place.customName},
+  });
+
+  expect(await findSavedPlace(context.database, place.id)).toEqual(place);
+});
+
 it('rolls back the whole edit when its changes are invalid', async () => {
   const {context} = await createTestContext();
   const edit = {address: buildPlaceAddress(), changes: {customName: ' '}};

@@ -12,7 +12,7 @@ import type {PlaceAddress, SavedPlace} from '@/models/savedPlace';
 import {getCurrentTimestamp, getNextUpdatedAt} from '@/models/timestamps';
 import type {SqlExecutor} from '@/platform/sql';
 
-import {runPlaceEdit} from './placeEdit';
+import {hasChangedFields, runPlaceEdit} from './placeEdit';
 import type {ServiceContext} from './serviceContext';
 
 type PlaceChanges = Partial<Pick<SavedPlace, 'customName' | 'favorite'>>;
@@ -49,11 +49,11 @@ export async function ensurePlaceSaved(
 /** Saves `address` if necessary, then applies `changes` to it. */
 export async function savePlace(
   context: ServiceContext,
-  {address, changes}: {address: PlaceAddress; changes?: PlaceChanges},
+  {address, changes = {}}: {address: PlaceAddress; changes?: PlaceChanges},
 ): Promise<void> {
   await runPlaceEdit(context, async transaction => {
     const place = await ensurePlaceSaved(transaction, address);
-    if (changes) {
+    if (hasChangedFields(place, changes)) {
       const updatedAt = getNextUpdatedAt(place.updatedAt);
       await upsertSavedPlaces(transaction, [{...place, ...changes, updatedAt}]);
     }
