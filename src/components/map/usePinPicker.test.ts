@@ -123,6 +123,19 @@ it('recenters on a released pin at the current zoom', async () => {
   );
 });
 
+it('recenters on the last dragged position when the camera read fails on release', async () => {
+  const {picker, getCamera, moveCamera} = await renderPicker();
+  await act(() => picker.current.dragPin({x: 30, y: -40}, {isReleased: false}));
+  getCamera.mockRejectedValue(new Error('Injected getCamera failure'));
+
+  await act(() => picker.current.dragPin({x: 30, y: -40}, {isReleased: true}));
+
+  expect(moveCamera).toHaveBeenCalledWith(
+    {center: picker.current.coordinates},
+    {isAnimated: true},
+  );
+});
+
 it.each([
   [START, 18, false],
   [DOOR, 6, false],

@@ -163,10 +163,13 @@ export function usePinPicker({
     async dragPin(offset, {isReleased}) {
       currentPosition.resetPosition();
       const camera = await readCamera();
-      if (!camera) {
+      // After a failed read, the map must still recenter on the position that is saved.
+      const target = camera
+        ? {center: unprojectOffset(offset, camera)}
+        : cameraTargetRef.current;
+      if (!target) {
         return;
       }
-      const target = {center: unprojectOffset(offset, camera)};
       if (isReleased) {
         moveCamera(target, {isAnimated: true});
       } else {
