@@ -1,3 +1,4 @@
+import {noop} from 'es-toolkit';
 import type {ReactElement, ReactNode} from 'react';
 
 import {AppText} from '@/components/AppText';
@@ -16,6 +17,7 @@ interface ConfirmationSheetProps {
   onConfirm: () => void;
   onCancel: () => void;
   isDestructive?: boolean;
+  /** Keeps the sheet open, so that it can show a failure. */
   isConfirming?: boolean;
   /** Content below the message, such as an error banner. */
   children?: ReactNode;
@@ -37,7 +39,7 @@ export function ConfirmationSheet({
     <ModalSheet
       isOpen={isOpen}
       title={title}
-      onClose={onCancel}
+      onClose={isConfirming ? noop : onCancel}
       hasCloseButton={false}>
       <ScreenScrollView contentContainerClassName="gap-3 pb-3">
         <AppText color="textSecondary">{message}</AppText>

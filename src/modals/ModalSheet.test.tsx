@@ -22,7 +22,7 @@ function renderStackedSheets() {
   );
   render(createTree(['Lower']));
   screen.rerender(createTree(['Lower', 'Upper']));
-  return {onClose};
+  return {onClose, createTree};
 }
 
 beforeAll(() => jest.useFakeTimers());
@@ -33,6 +33,17 @@ it('exposes only the topmost sheet to screen readers', () => {
 
   expect(screen.getByRole('heading')).toHaveTextContent('Upper');
 });
+
+it.each(['Lower', 'Upper'])(
+  'exposes the %s sheet after the other one closes',
+  title => {
+    const {createTree} = renderStackedSheets();
+
+    screen.rerender(createTree([title]));
+
+    expect(screen.getByRole('heading')).toHaveTextContent(title);
+  },
+);
 
 it('announces the title of a sheet that opens', () => {
   const announceSpy = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
