@@ -14,6 +14,7 @@ import {getAddressCoordinates, type PlaceAddress} from '@/models/savedPlace';
 import {savePlace} from '@/services/placeService';
 
 import {CommunityLayerPanel} from '../community/CommunityLayerPanel';
+import {useContributeAction} from '../community/useContributeAction';
 import {PlaceSheets, type PlaceSheetName} from '../sheets/PlaceSheets';
 import {useHandOff} from '../useHandOff';
 import {AddressMarkerRow} from './AddressMarkerRow';
@@ -50,6 +51,7 @@ export function PlaceOverview({
   });
   const communityPin = useCommunityPin(address.providerRef).pin;
   const noteDraft = useNoteDraft(address).data;
+  const {openContribute, requirementSheet} = useContributeAction(address);
 
   const isSaved = details !== null;
   const name = details?.place.customName ?? getDefaultPlaceName(address);
@@ -141,8 +143,14 @@ export function PlaceOverview({
         openSheetName={openSheetName}
         onSheetChange={setOpenSheetName}
         onOpenDoor={onOpenDoor}
+        onContribute={() => {
+          // Only this layer shows the contribution's pin and status.
+          setLayer('community');
+          openContribute();
+        }}
         onUnsaved={onUnsaved}
       />
+      {requirementSheet}
       {handOff.mapAppSheet}
       {/* Save turns into Unsave at the same position. */}
       {isSaved && <DoubleTapBlocker />}

@@ -8,7 +8,6 @@ import type {PlaceAddress} from '@/models/savedPlace';
 import {AddDoorForm} from './AddDoorForm';
 import {PlaceMenuSheet} from './PlaceMenuSheet';
 import {RenameForm} from './RenameForm';
-import {useContributeAction} from '../community/useContributeAction';
 
 export type PlaceSheetName = 'menu' | 'rename' | 'addDoor' | 'unsave';
 
@@ -19,6 +18,7 @@ interface PlaceSheetsProps {
   openSheetName: PlaceSheetName | null;
   onSheetChange: (sheetName: PlaceSheetName | null) => void;
   onOpenDoor: (door: PlaceAddress) => void;
+  onContribute: () => void;
   onUnsaved: () => void;
 }
 
@@ -30,9 +30,9 @@ export function PlaceSheets({
   openSheetName,
   onSheetChange,
   onOpenDoor,
+  onContribute,
   onUnsaved,
 }: PlaceSheetsProps): ReactElement {
-  const {openContribute, requirementSheet} = useContributeAction(address);
   const closeSheet = (): void => onSheetChange(null);
   return (
     <>
@@ -46,7 +46,7 @@ export function PlaceSheets({
         onUnsave={() => onSheetChange('unsave')}
         onContribute={() => {
           closeSheet();
-          openContribute();
+          onContribute();
         }}
       />
       <FormSheet
@@ -86,7 +86,6 @@ export function PlaceSheets({
         onClose={closeSheet}
         onDeleted={onUnsaved}
       />
-      {requirementSheet}
     </>
   );
 }
