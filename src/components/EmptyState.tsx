@@ -22,7 +22,11 @@ export function EmptyState({
     <View className="w-full max-w-[330px] items-center gap-4 self-center py-6">
       {illustration}
       <View className="gap-1.5 self-stretch">
-        <AppText role="heading" variant="title" className="text-center">
+        <AppText
+          role="heading"
+          variant="title"
+          maxFontSizeMultiplier={1.5}
+          className="text-center">
           {title}
         </AppText>
         {message ? (

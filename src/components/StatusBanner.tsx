@@ -4,6 +4,7 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {useAnnouncement} from '@/hooks/useAnnouncement';
+import {useIsTextLarge} from '@/hooks/useIsTextLarge';
 import {mergeClassNames} from '@/theme/mergeClassNames';
 
 import {AppIcon} from './AppIcon';
@@ -13,42 +14,61 @@ import {TONE_STYLES, type Tone} from './tones';
 
 interface StatusBannerProps {
   tone: Tone;
+  title?: string;
   message: string;
   icon?: LucideIcon;
   action?: Pick<TextActionProps, 'label' | 'onPress'>;
-  /** Omits the icon and limits the text size, so that it covers little of a map. */
+  /** Omits the icon and limits the text size, to leave room for a map or a keyboard. */
   isCompact?: boolean;
   className?: string;
 }
 
 export function StatusBanner({
   tone,
+  title,
   message,
   icon = CircleAlert,
   action,
   isCompact = false,
   className,
 }: StatusBannerProps): ReactElement {
-  useAnnouncement(message);
+  useAnnouncement(title ? `${title}. ${message}` : message);
+  const isStacked = useIsTextLarge() && !isCompact;
   const {color, className: toneClassName} = TONE_STYLES[tone];
-  const maxFontSizeMultiplier = isCompact ? 1.15 : MAX_FONT_SCALE;
+  const textProps = {
+    color,
+    maxFontSizeMultiplier: isCompact ? 1.15 : MAX_FONT_SCALE,
+  };
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
       className={mergeClassNames(
         'min-h-12 flex-row items-center gap-3 rounded-control px-3.5 py-3',
+        isStacked && 'flex-wrap',
         toneClassName,
         className,
       )}>
-      <View className="flex-1 flex-row gap-2.5">
-        {!isCompact && <AppIcon icon={icon} color={color} size={20} />}
-        <AppText
-          variant="caption"
-          color={color}
-          maxFontSizeMultiplier={maxFontSizeMultiplier}
-          className="flex-1 font-medium">
-          {message}
-        </AppText>
+      <View
+        className={mergeClassNames(
+          'flex-row gap-2.5',
+          isStacked ? 'w-full' : 'flex-1',
+        )}>
+        {!isCompact && !isStacked && (
+          <AppIcon icon={icon} color={color} size={20} />
+        )}
+        <View className="flex-1">
+          {title ? (
+            <AppText variant="label" {...textProps}>
+              {title}
+            </AppText>
+          ) : null}
+          <AppText
+            variant="caption"
+            className={title ? undefined : 'font-medium'}
+            {...textProps}>
+            {message}
+          </AppText>
+        </View>
       </View>
       {action && (
         <TextAction

@@ -1,11 +1,15 @@
 import type {ReactElement} from 'react';
 
+import {useIsCompactWindow} from '@/hooks/useIsCompactWindow';
+
 import {StatusBanner} from './StatusBanner';
 
 /** For a failed write in a form, whose input stays on screen. */
 export function SaveErrorBanner(): ReactElement {
+  const isCompact = useIsCompactWindow();
   return (
     <StatusBanner
+      isCompact={isCompact}
       tone="danger"
       message="Could not save. What you entered is still here. Check the phone’s free space and try again."
     />

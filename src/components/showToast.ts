@@ -5,8 +5,8 @@ import {FONT_FAMILIES, RADII, THEME_COLORS, TYPE_SCALE} from '@/theme/tokens';
 import {getThemeName} from '@/theme/useTheme';
 
 // Negative positions are measured from the bottom. This one clears the tab bar
-// and a screen's primary action.
-const TOAST_POSITION = -84;
+// and the tallest footer, which is Place Detail's.
+const TOAST_POSITION = -106;
 const TOAST_DURATION_MS = 3000;
 
 let visibleToast: unknown = null;

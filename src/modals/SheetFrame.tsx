@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StatusBar, StyleSheet, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -53,6 +53,8 @@ export function SheetFrame({
       aria-hidden={!isActive}
       onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, styles.root, !isOpen && styles.closing]}>
+      {/* The backdrop darkens the status bar in both themes. */}
+      {isOpen && <StatusBar barStyle="light-content" />}
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
@@ -88,7 +90,8 @@ export function SheetFrame({
                     <AppText
                       variant="caption"
                       color="textSecondary"
-                      numberOfLines={2}>
+                      numberOfLines={3}
+                      maxFontSizeMultiplier={1.3}>
                       {subtitle}
                     </AppText>
                   ) : null}

@@ -46,6 +46,11 @@ export function EditorToolbar({
             <AppText
               variant="label"
               color="surface"
+              accessibilityHint={
+                picker.display.isDiagramVisible
+                  ? undefined
+                  : 'Or choose Show diagram to move it with buttons.'
+              }
               maxFontSizeMultiplier={1.15}
               className="text-center">
               {hint}

@@ -87,13 +87,13 @@ export function EntranceEditor({
           isKeyboardVisible ? 'max-h-[65%]' : 'max-h-[47%]',
         )}>
         <ScreenScrollView contentContainerClassName="gap-3 pb-0">
+          {form.hasSaveFailed && <SaveErrorBanner />}
           {!isKeyboardVisible && (
             <PinReadout pin={picker.coordinates} address={addressCoordinates} />
           )}
           <EntranceLabelField control={form.control} />
         </ScreenScrollView>
         <ScreenFooter>
-          {form.hasSaveFailed && <SaveErrorBanner />}
           <View className="flex-row gap-2.5">
             {entrance && (
               <IconButton

@@ -35,7 +35,7 @@ export function ButtonPair({
         {...primary}
         icon={hasIcons ? primary.icon : undefined}
         maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
-        className="max-w-full grow-[99]"
+        className="max-w-full grow-[99] px-2"
       />
     </View>
   );
