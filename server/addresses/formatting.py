@@ -2,21 +2,25 @@
 
 import re
 
+from addresses.states import STATE_NAMES
 from addresses.vocabulary import DIRECTIONALS, FULL_WORDS
 
-UPPER_CASE_WORDS = DIRECTIONALS | {"US", "SR", "CR", "FM", "IH", "AFB", "JFK", "MLK", "II", "III"}
+UPPER_CASE_WORDS = DIRECTIONALS | {"US", "AFB", "FDR", "JFK", "LBJ", "MLK", "II", "III"}
 LOWER_CASE_WORDS = frozenset({"OF", "THE", "AND", "AT", "ON", "IN", "BY", "DE", "DEL", "DU"})
+# In "Co Hwy 5", the word abbreviates County.
+ROUTE_ACRONYMS = (STATE_NAMES.keys() - {"CO"}) | {"CR", "FM", "IH", "RM", "RR", "SH", "SR", "TR"}
 
 
 def format_name(name: str) -> str:
     """Formats a street or a city: "E MCKINLEY AVE NW" becomes "E McKinley Ave NW"."""
     words = re.sub(r"\bMC ", "MC", name.upper()).split()
-    return " ".join(
+    formatted_name = " ".join(
         word.lower()
         if word in LOWER_CASE_WORDS and 0 < index < len(words) - 1
         else re.sub(r"[\w']+", lambda part: _format_word(part[0]), word)
         for index, word in enumerate(words)
     )
+    return re.sub(r"\b\w\w(?=(?: Hwy| Rte| Rd)?[ -]\d)", _format_route_prefix, formatted_name)
 
 
 def format_city(city: str) -> str:
@@ -27,6 +31,11 @@ def format_city(city: str) -> str:
 
 def format_address_line(house_number: str, street: str) -> str:
     return f"{house_number.upper()} {format_name(street)}"
+
+
+def _format_route_prefix(prefix: re.Match[str]) -> str:
+    """Keeps the capitals of "LA Hwy 1", which "La Salle St" does not have."""
+    return prefix[0].upper() if prefix[0].upper() in ROUTE_ACRONYMS else prefix[0]
 
 
 def _format_word(word: str) -> str:

@@ -6,7 +6,6 @@ from dataclasses import dataclass, field
 from addresses.census import MAX_MATCH_COUNT
 from addresses.matches import AddressMatch
 from addresses.normalization import build_number_key
-from addresses.parsing.house_numbers import simplify_house_number
 from addresses.parsing.query import ParsedQuery
 from addresses.ranking import select_exact_matches
 from addresses.request_plan import RequestBatch, plan_requests
@@ -62,5 +61,5 @@ def _is_acceptable(match: AddressMatch, query: ParsedQuery) -> bool:
     """The provider treats both the state and the house number as hints."""
     return match.state_code == query.state_code and build_number_key(match.house_number) in {
         build_number_key(query.house_number),
-        simplify_house_number(query.house_number),
+        query.base_house_number,
     }

@@ -97,9 +97,11 @@ def _normalize_street(street: str, state_code: str) -> list[str]:
     """Gives one spelling to "25 St" and "25th St", and to "OH-161" and "State Route 161"."""
     text = re.sub(r"(?<=\d)(?:ST|ND|RD|TH)\b", "", " ".join(abbreviate_words(street)))
     text = re.sub(
-        rf"\b(?:{state_code}|SR|SH|STATE|ST(?= RTE))(?: RTE| HWY| RD)? (?=\d)", "SR ", text
+        rf"\b(?:{state_code}|SR|SH|STH|STATE|ST(?= RTE))(?: RTE| HWY| RD)? (?=\d)", "SR ", text
     )
-    text = re.sub(r"\bUS (?:RTE|HWY) (?=\d)", "US ", text)
+    text = re.sub(r"\b(?:US RTE|US HWY|USH) (?=\d)", "US ", text)
     text = re.sub(r"\b(?:IH|INTERSTATE)(?: HWY)? (?=\d)", "I ", text)
     text = re.sub(r"\b(?:FM|FARM TO MARKET)(?: RD)? (?=\d)", "FM ", text)
-    return re.sub(r"\bCO (?:RD|RTE|HWY) ", "CR ", text).split()
+    text = re.sub(r"\b(?:RM|RR|RNCH|RNCH TO MARKET)(?: RD)? (?=\d)", "RM ", text)
+    text = re.sub(r"\bTWP (?:RD|HWY) (?=\d)", "TR ", text)
+    return re.sub(r"\b(?:(?:CO|CTY)(?: TRUNK)? (?:RD|RTE|HWY)|CTH) ", "CR ", text).split()

@@ -5,7 +5,6 @@ from dataclasses import dataclass, replace
 from addresses.census import MAX_ADDRESS_LENGTH
 from addresses.localities import get_state_localities
 from addresses.normalization import split_leading_directional
-from addresses.parsing.house_numbers import simplify_house_number
 from addresses.parsing.postcodes import POSTCODE_LENGTH
 from addresses.parsing.query import ParsedQuery
 
@@ -64,7 +63,7 @@ def _list_batches(query: ParsedQuery) -> list[list[str]]:
     """Returns the addresses to request first, and those to request second."""
     localities = get_state_localities(query.state_code)
     typed_batch = [_format_address(query)]
-    query = replace(query, house_number=simplify_house_number(query.house_number))
+    query = replace(query, house_number=query.base_house_number)
     cities = localities.complete_city(query.city) if query.city else []
     if not cities or localities.has_postal_city(query.city):
         postal_query = replace(query, city=localities.get_postal_spelling(query.city))
@@ -87,5 +86,4 @@ def _format_address(query: ParsedQuery) -> str:
 
 
 def _format_street_address(query: ParsedQuery) -> str:
-    house_number = simplify_house_number(query.house_number)
-    return _format_address(replace(query, house_number=house_number, city="", postcode_prefix=""))
+    return f"{query.base_house_number} {query.street}, {query.state_code}"

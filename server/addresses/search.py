@@ -7,7 +7,7 @@ from addresses.formatting import format_address_line, format_city
 from addresses.geocoding import geocode_queries
 from addresses.matches import AddressMatch
 from addresses.models import Address
-from addresses.parsing.house_numbers import get_number_suffix, simplify_house_number
+from addresses.parsing.house_numbers import get_number_suffix
 from addresses.parsing.query import ParsedQuery, parse_query
 from addresses.provider_cache import get_matches
 from addresses.ranking import rank_matches, select_exact_matches
@@ -58,9 +58,8 @@ def search_addresses(query_text: str, state_code: str) -> SearchResponse:
 
 def _build_unit_number(query: ParsedQuery, matches: list[AddressMatch]) -> str:
     """Where 10A and 10B both match as 10, the letter keeps them apart as saved places."""
-    base_number = simplify_house_number(query.house_number)
     suffix = get_number_suffix(query.house_number)
-    has_lost_suffix = {match.house_number for match in matches} == {base_number}
+    has_lost_suffix = {match.house_number for match in matches} == {query.base_house_number}
     return f"{suffix} {query.unit_number}".strip() if has_lost_suffix else query.unit_number
 
 

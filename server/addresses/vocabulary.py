@@ -60,10 +60,20 @@ SUFFIXES = PRIMARY_SUFFIXES | {entry[0] for entry in _SECONDARY_SUFFIXES}
 
 # A number after one of these words belongs to the street: "Old Highway 99".
 ROUTE_WORDS = frozenset(
-    {"HWY", "RTE", "SR", "SH", "CR", "TR", "US", "FM", "IH", "INTERSTATE", "LOOP", "SPUR", "BUS"}
+    {
+        *("HWY", "RTE", "INTERSTATE", "LOOP", "SPUR", "BUS", "ALT", "BELTWAY"),
+        *("US", "USH", "IH", "SR", "SH", "STH", "CR", "CTH", "TR", "FM", "RM", "RR"),
+    }
 )
 # These words make a numbered route of a road: "County Road 12".
-ROUTE_QUALIFIERS = frozenset({"CO", "STATE", "TWP", "FARM", "RNCH", "FRST", "PRIVATE", "OLD"})
+ROAD_AUTHORITIES = frozenset({"CO", "CTY", "PARISH", "PRIVATE", "STATE", "TWP"})
+# So may these, but "Forest Road" is also a whole street.
+ROUTE_QUALIFIERS = ROAD_AUTHORITIES | {"FARM", "FRST", "OLD", "RNCH", "TRUNK"}
+
+# A street with one of these words needs no suffix: "El Camino Real".
+SUFFIXLESS_STREET_WORDS = frozenset(
+    {"AVENIDA", "BROADWAY", "CALLE", "CAMINO", "PASEO", "RUE", "VIA"}
+)
 
 NUMBER_WORDS = {
     word: digits

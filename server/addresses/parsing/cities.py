@@ -26,8 +26,10 @@ def find_city_starts(tokens: list[Token], localities: StateLocalities) -> list[i
 def find_partial_city_start(tokens: list[Token], localities: StateLocalities) -> int | None:
     """Returns the index of the longest text after the street that begins a city."""
     for index in _list_city_indexes(tokens):
-        follows_street = find_street_end(tokens[:index]) == index or (
-            has_street_name(tokens[:index]) and not is_whole_street(tokens)
+        follows_street = (
+            tokens[index].starts_segment
+            or find_street_end(tokens[:index]) == index
+            or (has_street_name(tokens[:index]) and not is_whole_street(tokens))
         )
         if follows_street and localities.complete_city(join_words(tokens[index:])):
             return index

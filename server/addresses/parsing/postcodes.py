@@ -5,10 +5,10 @@ import re
 from addresses.localities import StateLocalities
 from addresses.parsing.cities import find_city_starts
 from addresses.parsing.streets import (
+    accepts_five_digit_number,
     accepts_route_number,
     ends_with_suffix,
     has_street_name,
-    requires_route_number,
 )
 from addresses.parsing.tokens import Token, join_words
 from addresses.parsing.typed_states import find_state_start
@@ -22,7 +22,8 @@ _COUNTRY_PATTERN = re.compile(r"(?: (?:UNITED STATES(?: OF AMERICA)?|U ?S(?: ?A)
 
 def extract_postcode(tokens: list[Token], localities: StateLocalities) -> tuple[list[Token], str]:
     """Returns the remaining tokens, and up to 5 digits of the ZIP code."""
-    if indexes := [index for index in range(1, len(tokens)) if _is_postcode(tokens, index)]:
+    indexes = [index for index in range(1, len(tokens)) if _is_postcode(tokens, index, localities)]
+    if indexes:
         index = next((index for index in indexes if find_state_start(tokens[:index])), indexes[-1])
         remaining_tokens = _remove_country(tokens[:index])
         following_text = join_words(tokens[index + 1 :])
@@ -41,14 +42,15 @@ def _remove_country(tokens: list[Token]) -> list[Token]:
     return remaining_tokens if has_street_name(remaining_tokens) else tokens
 
 
-def _is_postcode(tokens: list[Token], index: int) -> bool:
-    if not _POSTCODE_PATTERN.fullmatch(tokens[index].word) or not has_street_name(tokens[:index]):
+def _is_postcode(tokens: list[Token], index: int, localities: StateLocalities) -> bool:
+    token, preceding_tokens = tokens[index], tokens[:index]
+    if not _POSTCODE_PATTERN.fullmatch(token.word) or not has_street_name(preceding_tokens):
         return False
-    # Only roads have numbers this long: "County Rd 45300", but "Washington 43215".
-    is_road_number = tokens[index - 1].abbreviation in {"RD", "CR"} and requires_route_number(
-        tokens[:index]
+    return (
+        token.starts_segment
+        or localities.has_postcode_prefix(token.word[:POSTCODE_LENGTH])
+        or not accepts_five_digit_number(preceding_tokens)
     )
-    return tokens[index].starts_segment or not is_road_number
 
 
 def _is_partial_postcode(tokens: list[Token], digits: str, localities: StateLocalities) -> bool:

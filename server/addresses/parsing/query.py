@@ -5,7 +5,7 @@ from dataclasses import dataclass, replace
 
 from addresses.localities import StateLocalities, get_state_localities
 from addresses.normalization import abbreviate_word, expand_word, split_leading_directional
-from addresses.parsing.house_numbers import split_at_house_number
+from addresses.parsing.house_numbers import simplify_house_number, split_at_house_number
 from addresses.parsing.postcodes import POSTCODE_LENGTH, extract_postcode
 from addresses.parsing.splitting import split_street_and_city
 from addresses.parsing.streets import is_whole_street
@@ -33,6 +33,10 @@ class ParsedQuery:
     unit_number: str
     ignored_text: str
     has_whole_street: bool
+
+    @property
+    def base_house_number(self) -> str:
+        return simplify_house_number(self.house_number, self.state_code)
 
     @property
     def has_locality(self) -> bool:

@@ -91,9 +91,11 @@ def _split_with_unknown_city(
         )
         return known_splits if has_remark else splits + known_splits
     known_splits = _split_after_street(street, segment[city_starts[0] :])
-    has_unit = any(is_bare_unit([token]) for token in segment[: city_starts[0]])
-    has_remark = city_starts[0] >= _MIN_REMARK_WORD_COUNT
-    return known_splits if has_unit or has_remark else [splits[0], *known_splits]
+    leading_tokens = segment[: city_starts[0]]
+    if is_bare_unit(leading_tokens):
+        return [replace(split, unit=split.unit + leading_tokens) for split in known_splits]
+    has_remark = len(leading_tokens) >= _MIN_REMARK_WORD_COUNT
+    return known_splits if has_remark else [splits[0], *known_splits]
 
 
 def _split_after_street(tokens: list[Token], city: list[Token]) -> list[StreetAndCity]:
@@ -124,16 +126,21 @@ def _find_unit_start(tokens: list[Token]) -> int:
 
 
 def _split_segment(tokens: list[Token], localities: StateLocalities) -> list[StreetAndCity]:
-    if city_starts := find_city_starts(tokens, localities):
+    city_index = find_partial_city_start(tokens, localities)
+    city_starts = find_city_starts(tokens, localities)
+    # York in "Main St New York" and Anton in "Main St San Anton" do not follow the street.
+    adjacent_starts = [
+        index for index in city_starts if find_street_end(tokens[:index]) in {index, None}
+    ]
+    if adjacent_starts or (city_starts and not city_index):
         splits = [
             split
-            for index in city_starts
+            for index in adjacent_starts or city_starts
             for split in _split_after_street(tokens[:index], tokens[index:])
         ]
         # Without a suffix, the apparent city may be the end of the name: "Martin Luther King".
         return splits if is_whole_street(splits[0].street) else [*splits, StreetAndCity(tokens)]
 
-    city_index = find_partial_city_start(tokens, localities)
     partial_splits = [StreetAndCity(tokens[:city_index], tokens[city_index:])] if city_index else []
     end_index = find_street_end(tokens) or len(tokens)
     street, remainder = tokens[:end_index], tokens[end_index:]
@@ -148,4 +155,4 @@ def _split_segment(tokens: list[Token], localities: StateLocalities) -> list[Str
         return partial_splits
     unit = list(takewhile(lambda token: token.has_digit, remainder))
     splits = _split_with_unknown_city(street, remainder[len(unit) :], localities)
-    return [replace(split, unit=unit) for split in splits]
+    return [replace(split, unit=unit + split.unit) for split in splits]

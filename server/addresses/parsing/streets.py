@@ -3,17 +3,20 @@
 import re
 
 from addresses.parsing.tokens import Token
-from addresses.states import STATE_NAMES, find_state_code
+from addresses.states import find_state_code
 from addresses.vocabulary import (
     DIRECTIONALS,
     PRIMARY_SUFFIXES,
+    ROAD_AUTHORITIES,
     ROUTE_QUALIFIERS,
     ROUTE_WORDS,
     SUFFIXES,
     TITLES,
 )
 
-_ROUTE_PREFIX_WORDS = DIRECTIONALS | ROUTE_QUALIFIERS | ROUTE_WORDS | {"RD", "AVE"}
+_ROUTE_PREFIX_WORDS = ROUTE_QUALIFIERS | ROUTE_WORDS | {"RD"}
+# Without a name before it, one of these words precedes a number: "N Avenue 54".
+_NUMBERED_STREET_TYPES = frozenset({"AVE", "EXPY", "LN", "MILE"})
 _STREET_ENDING_WORDS = DIRECTIONALS | ROUTE_WORDS | SUFFIXES
 
 
@@ -29,21 +32,37 @@ def ends_with_suffix(tokens: list[Token]) -> bool:
 
 def requires_route_number(tokens: list[Token]) -> bool:
     """True for "County Rd", "N US Hwy" and "OH", which are not streets without a number."""
-    return (
-        has_street_name(tokens)
-        and all(
-            token.abbreviation in _ROUTE_PREFIX_WORDS
-            or (find_state_code(token.word) and tokens[-1].abbreviation not in {"RD", "AVE"})
-            for token in tokens
-        )
-        and tokens[-1].abbreviation not in DIRECTIONALS
+    if not tokens or tokens[-1].abbreviation in DIRECTIONALS:
+        return False
+    name_tokens = tokens[1:] if tokens[0].abbreviation in DIRECTIONALS else tokens
+    if len(name_tokens) == 1 and name_tokens[0].abbreviation in _NUMBERED_STREET_TYPES:
+        return True
+    return all(
+        token.abbreviation in _ROUTE_PREFIX_WORDS
+        or (find_state_code(token.word) and tokens[-1].abbreviation != "RD")
+        for token in name_tokens
     )
+
+
+def ends_with_route_type(tokens: list[Token]) -> bool:
+    """True for "Lincoln Hwy", "Anderson County Rd" and "Farm to Market", but not "Forest Rd"."""
+    match [token.abbreviation for token in tokens]:
+        case [*_, "TO", "MARKET"] | [*_, "TO", "MARKET", "RD"]:
+            return True
+        case [*_, word, "RD"]:
+            return word in ROAD_AUTHORITIES | ROUTE_WORDS
+        case [*_, word]:
+            return word in ROUTE_WORDS
+    return False
 
 
 def accepts_route_number(tokens: list[Token]) -> bool:
-    return bool(tokens) and (
-        tokens[-1].abbreviation in ROUTE_WORDS or requires_route_number(tokens)
-    )
+    return ends_with_route_type(tokens) or requires_route_number(tokens)
+
+
+def accepts_five_digit_number(tokens: list[Token]) -> bool:
+    """True for "County Rd". After "North Rd" or "Lincoln Hwy", such a number is a ZIP."""
+    return ends_with_route_type(tokens) and tokens[-1].abbreviation in {"RD", "CR"}
 
 
 def find_street_ends(tokens: list[Token]) -> list[int]:
@@ -78,11 +97,18 @@ def _ends_street(tokens: list[Token], index: int) -> bool:
     if token.abbreviation in DIRECTIONALS:
         # A grid street: "S 400 E".
         return tokens[index - 1].word.isdigit() and not has_street_name(tokens[: index - 1])
+    if "/" in token.word:
+        # A fraction after the route's number or letter: "Avenue R 1/2".
+        return accepts_route_number(preceding_tokens[:-1])
+    if re.match(r"\d{5}", token.word):
+        return accepts_five_digit_number(preceding_tokens)
     if token.has_digit:
         return accepts_route_number(preceding_tokens)
     # A lettered route: "County Rd MM", but not the start of "Washington Ave".
+    previous_word = tokens[index - 1].word
+    follows_state_name = find_state_code(previous_word) not in {None, previous_word}
     return (
-        bool(re.fullmatch(r"(.)\1?", token.word))
+        bool(re.fullmatch(r"([A-Z])\1?", token.word))
         and requires_route_number(preceding_tokens)
-        and tokens[index - 1].abbreviation in _ROUTE_PREFIX_WORDS | STATE_NAMES.keys()
+        and not follows_state_name
     )

@@ -17,6 +17,16 @@ _TOKEN_PATTERN = re.compile(
     re.ASCII | re.IGNORECASE | re.VERBOSE,
 )
 
+_PHONE_NUMBER_PATTERN = (
+    r"(?:\b(?:CALL|CELL|FAX|PH|PHONE|TEL)\W*)?"
+    r"(?<![\w-])(?:\+?1[ .-]?)?(?:\(?\d{3}[) .-]+\d{3}[ .-]|\d{6}[.-]?)\d{4}"
+    r"(?: ?(?:X|EXT\.?) ?\d+)?\b"
+)
+_ENTRY_CODE_PATTERN = (
+    r"\b(?:(?:ACCESS|ALARM|BUZZER|DOOR|ENTRY|GATE|KEY|PASS) ?)?"
+    r"(?:BUZZER|CALL ?BOX|CODE|COMBO|KEYPAD|PIN)(?: IS)?[ :#*]*\d+"
+)
+
 _REWRITE_RULES = [
     (re.compile(pattern, re.ASCII | re.IGNORECASE), replacement)
     for pattern, replacement in [
@@ -26,23 +36,28 @@ _REWRITE_RULES = [
         (r"[\u00b7\u2022\u2028\u2029]", ","),
         (r"\u2044", "/"),
         (r"https?://\S+|\S+@\S+\.\S+", ","),
-        # Phone numbers
-        (r"(?<![\w-])(?:\+?1[ .-]?)?(?:\(?\d{3}[) .-]+\d{3}[ .-]|\d{6}[.-]?)\d{4}\b", ","),
+        (_PHONE_NUMBER_PATTERN, ","),
         # The labels of a form. Elsewhere, "City" ends a name.
         (r"\b(?:CITY:(?=[^:]+\b(?:STATE|ZIP))|STATE:|(?:ZIP|POSTAL)(?: ?CODE)?(?=\W+\d))", ","),
         # An entry code must reach neither the provider nor the unit.
-        (r"\b(?:(?:ACCESS|ALARM|DOOR|ENTRY|GATE|KEY|PASS) ?)?(?:CODE|PIN)(?: IS)?[ :#*]*\d+", ","),
+        (_ENTRY_CODE_PATTERN, ","),
         (r"\b\d+\.\d{4,}\b", ","),  # Coordinates
+        (r"\b\d+\.\d (?:MI\b|MILES|STARS|\([\d,]+\))", ","),  # A listing's distance or rating
+        (r"\b\d\d?(?::\d\d ?)?[AP]M\b", ","),  # A time of day
         (r"^\W*\d{1,3}[.)] +(?=\d+ )", ""),  # The index of a list item
         (r"\b(?:C/O|ATTN)\b", ","),
         (r"(?<=\d)\.5\b", " 1/2"),
         (r"\b0+(?=[1-9]\d*(?:ST|ND|RD|TH)\b)", ""),  # 05th
         (r"(?<=\d) (?=TH\b)", ""),  # 5 th
+        (r"(?<=[123]) (?=(?:ST|ND|RD) AVE(?:NUE)?\b|(?:ND|RD) ST(?:REET)?\b)", ""),  # 42 nd St
         (r",(?= *JR\b)", " "),  # Martin Luther King, Jr. Blvd
         (r"(?<=[A-Z]) & (?=[A-Z])", " and "),
-        (r"(?<=[A-Z]{2})(?=\d{5}\b)", " "),  # OH43215
-        (r"\b(APT|STE|SUITE|UNIT|BLDG|RM|FL|LOT|LT)-?(?=\d)", r"\1 "),  # Apt4
-        (r"\b(SR|SH|CR|FM|US|IH|HWY|RTE?)(?=\d)", r"\1 "),  # SR45
+        (r"(?<=[A-Z]{2})-(?=[A-Z]{2})", " "),  # Wilkes-Barre, which USPS spells with a space
+        (r"(?<=[A-Z]{2})-?(?=\d{5}\b)", " "),  # OH43215
+        # A line break that was lost in copying: Main StreetColumbus
+        (r"\b(AVE|AVENUE|BLVD|DR|DRIVE|RD|ROAD|ST|STREET)(?-i:(?<=[a-z])(?=[A-Z][a-z]))", r"\1 "),
+        (r"\b(APT|STE|SUITE|UNIT|BLDG|RM|FL|LOT|LT)(?:-|(?=\d))", r"\1 "),  # Apt4, Ste-B
+        (r"\b(SR|SH|CR|FM|RR|US|IH|HWY|RTE?)(?=\d)", r"\1 "),  # SR45
         (r"\b([NS]?[EW]|[NS])(?=\d+(?:ST|ND|RD|TH)\b)", r"\1 "),  # W25th
         (r"\b(\d+)(?=[A-Z]{3})", r"\1 "),  # 100Main
         # 100E Main, but not 100E N Main or 4E 100 Main

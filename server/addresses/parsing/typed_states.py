@@ -3,7 +3,7 @@
 from enum import Enum, auto
 
 from addresses.localities import StateLocalities
-from addresses.parsing.cities import find_city_starts
+from addresses.parsing.cities import find_city_starts, find_partial_city_start
 from addresses.parsing.streets import (
     find_street_end,
     has_street_name,
@@ -63,7 +63,8 @@ def remove_partial_state(tokens: list[Token], localities: StateLocalities) -> li
         for city_index in find_city_starts(tokens[:index], localities):
             # In Colorado, "Commerce C" may also begin a longer city.
             begins_city = localities.has_postal_city_prefix(join_words(tokens[city_index:]))
-            if is_whole_street(tokens[:city_index]) and not begins_city:
+            has_separator = tokens[city_index].starts_segment
+            if (has_separator or is_whole_street(tokens[:city_index])) and not begins_city:
                 return tokens[:index]
     return tokens
 
@@ -112,11 +113,9 @@ def _estimate_state_likelihood(
     is_selected_state = find_state_code(state_text) == localities.state_code
     follows_known_city = bool(find_city_starts(preceding_tokens, localities))
 
-    # "Port Washington" is a city. "Delaware" is one too, unless another city precedes it.
-    ends_longer_city = state_text not in STATE_NAMES and any(
-        index < state_index for index in find_city_starts(tokens, localities)
-    )
-    if ends_longer_city or (localities.has_postal_city(state_text) and not follows_known_city):
+    # "Delaware" is a city of Ohio, unless another city precedes it.
+    is_city = localities.has_postal_city(state_text) and not follows_known_city
+    if is_city or _continues_city(tokens, state_index, localities):
         return _Likelihood.UNLIKELY
     if _has_text_after_street(preceding_tokens):
         return _Likelihood.CERTAIN
@@ -139,6 +138,18 @@ def _estimate_state_likelihood(
     # "Co" may be the start of Columbus, and "Kansas" of Kansas City.
     is_city_prefix = localities.has_postal_city_prefix(state_text)
     return _Likelihood.UNLIKELY if is_city_prefix else _Likelihood.CERTAIN
+
+
+def _continues_city(tokens: list[Token], state_index: int, localities: StateLocalities) -> bool:
+    """True for "Port Washington" and the unfinished "Overland Pa", but not for "Overland PA"."""
+    state_text = join_words(tokens[state_index:])
+    indexes = [] if state_text in STATE_NAMES else find_city_starts(tokens, localities)
+    may_be_unfinished = (
+        state_text != localities.state_code and tokens[state_index].typed_text not in STATE_NAMES
+    )
+    if may_be_unfinished and (partial_index := find_partial_city_start(tokens, localities)):
+        indexes.append(partial_index)
+    return any(index < state_index for index in indexes)
 
 
 def _has_text_after_street(tokens: list[Token]) -> bool:

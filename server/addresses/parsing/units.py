@@ -4,7 +4,12 @@ import re
 from dataclasses import replace
 
 from addresses.formatting import format_name
-from addresses.parsing.streets import find_street_end, has_street_name, requires_route_number
+from addresses.parsing.streets import (
+    ends_with_route_type,
+    find_street_end,
+    has_street_name,
+    requires_route_number,
+)
 from addresses.parsing.tokens import Token, join_words
 from addresses.vocabulary import DIRECTIONALS, NUMBER_WORDS, PRIMARY_SUFFIXES, ROUTE_WORDS
 
@@ -17,8 +22,13 @@ _AMBIGUOUS_DESIGNATORS = _FLOOR_DESIGNATORS | {
     *("BUILDING", "DEPARTMENT", "DOCK", "DOOR", "GATE", "HANGAR", "LEVEL", "LOT", "LT", "NO"),
     *("NUMBER", "OFC", "OFFICE", "PENTHOUSE", "PH", "SLIP", "SPACE", "SPC", "TRAILER", "TRLR"),
     *("AP", "APPT", "SUIT", "BLD", "CONDO", "MAILSTOP", "MC", "MSC", "TOWER", "WING"),
+    *("APTS", "FLAT", "HNGR", "SP", "UNITS"),
 }
-_DESIGNATORS = _UNAMBIGUOUS_DESIGNATORS | _AMBIGUOUS_DESIGNATORS
+# These words are designators only directly after a street: not in "Green Bay" or "Pier 1 Imports".
+_FACILITY_DESIGNATORS = frozenset(
+    {"BAY", "CABIN", "PIER", "SITE", "STALL", "STOP", "STUDIO", "TERMINAL", "WAREHOUSE"}
+)
+_DESIGNATORS = _UNAMBIGUOUS_DESIGNATORS | _AMBIGUOUS_DESIGNATORS | _FACILITY_DESIGNATORS
 _STANDALONE_UNITS = frozenset(
     {
         *("BASEMENT", "BSMT", "DOWNSTAIRS", "FRNT", "FRONT", "LBBY", "LOBBY", "LOWER", "LOWR"),
@@ -28,12 +38,14 @@ _STANDALONE_UNITS = frozenset(
 _BOX_PATTERN = re.compile(
     r"(?:(?:PO|P O|POST OFFICE|LOCK) )?(?:BOX|LOCKBOX|POB|DRAWER|RR|HC) (?:# |NO )?\w*\d\S*"
 )
-_FLOOR_PATTERN = re.compile(r"(?:\d+(?:ST|ND|RD|TH)|GROUND|TOP|LOWER|UPPER) (?:FL|FLR|FLOOR|LEVEL)")
+_FLOOR_PATTERN = re.compile(
+    r"(?:\d+(?:ST|ND|RD|TH)|GROUND|TOP|LOWER|UPPER) (?:FL|FLR|FLOOR|LEVEL)|MAIN (?:FLOOR|LEVEL)"
+)
 
 
 def introduces_identifier(token: Token) -> bool:
     """True when a number after `token` is a unit or a box, not a house number."""
-    return token.word in _DESIGNATORS or token.word == "BOX"
+    return token.word in _DESIGNATORS - _FACILITY_DESIGNATORS or token.word == "BOX"
 
 
 def begins_designator(word: str) -> bool:
@@ -42,7 +54,9 @@ def begins_designator(word: str) -> bool:
 
 
 def is_bare_unit(tokens: list[Token]) -> bool:
-    """True for a unit without a designator, such as "4B", "106 D" or "Rear"."""
+    """True for a unit that no designator begins, such as "4B", "106 D", "Rear" or "2 Floor"."""
+    if len(tokens) > 1 and tokens[-1].word in _DESIGNATORS:
+        tokens = tokens[:-1]
     return all(_is_identifier(token) or token.word in _STANDALONE_UNITS for token in tokens)
 
 
@@ -55,6 +69,8 @@ def extract_units(tokens: list[Token], *, has_street: bool) -> tuple[list[Token]
     while index < len(tokens):
         box_length = _measure_box(tokens[index:])
         unit_length = _measure_unit(tokens[index:])
+        if has_street and _begins_route(remaining_tokens, tokens[index]):
+            box_length = unit_length = 0
         if unit_length and has_street and _continues_address(remaining_tokens, tokens[index:]):
             unit_length = 0
         if unit_length and not has_street and _is_numbered_name(tokens[index], follows_unit):
@@ -75,8 +91,9 @@ def format_unit(tokens: list[Token]) -> str:
 
 
 def _is_numbered_name(token: Token, follows_unit: bool) -> bool:
-    """Before the house number, the sign in "Store #512" or "Order #48213" starts no unit."""
-    return token.word == "#" and not (token.starts_segment or follows_unit)
+    """Before the house number, "Studio 6" and the sign in "Store #512" start no unit."""
+    is_store_number = token.word == "#" and not (token.starts_segment or follows_unit)
+    return is_store_number or token.word in _FACILITY_DESIGNATORS
 
 
 def _is_acronym(token: Token) -> bool:
@@ -118,20 +135,21 @@ def _measure_unit(tokens: list[Token]) -> int:
         )
     else:
         is_unit = (
-            _is_identifier(identifier)
+            (_is_identifier(identifier) or identifier.word in NUMBER_WORDS)
             and not identifier.starts_segment
             and not re.match(r"\d{5}", identifier.word)
-            and not (next_token and next_token.abbreviation in PRIMARY_SUFFIXES)
+            # "Gate 2 Rd" is a street, but "Lot 4 St Paul" is a unit and a city.
+            and not (next_token and next_token.abbreviation in PRIMARY_SUFFIXES - {"ST"})
         )
     if not is_unit:
         return 0
-    # "Apt 20 C", but not "Apt 20 N Canton" or "Apt 4B C".
+    # "Apt 20 C" and "Ste 500 West", but not "Apt 20 N Canton", "Apt 20 O Fallon" or "Apt 4B C".
     has_letter = (
         next_token is not None
         and identifier.word.isdigit()
         and designator.word not in _FLOOR_DESIGNATORS
-        and re.fullmatch(r"[A-Z]", next_token.word) is not None
-        and (next_token.word not in DIRECTIONALS or _ends_segment(following_tokens))
+        and re.fullmatch(r"[A-NP-Z]", next_token.abbreviation) is not None
+        and (next_token.abbreviation not in DIRECTIONALS or _ends_segment(following_tokens))
     )
     return 3 if has_letter else 2
 
@@ -140,13 +158,20 @@ def _ends_segment(tokens: list[Token]) -> bool:
     return len(tokens) == 1 or tokens[1].starts_segment
 
 
+def _begins_route(street_tokens: list[Token], token: Token) -> bool:
+    """In place of a street name, "FL 50", "RM 620" and "RR 12" are no floor, room or box."""
+    return token.word in ROUTE_WORDS | {"FL"} and not has_street_name(street_tokens)
+
+
 def _continues_address(street_tokens: list[Token], tokens: list[Token]) -> bool:
     """True when the apparent unit at the start of `tokens` is a street name, route or state."""
+    follows_street = find_street_end(street_tokens) == len(street_tokens)
+    if tokens[0].word in _FACILITY_DESIGNATORS:
+        return not (follows_street or tokens[0].starts_segment)
     if tokens[0].word == "FL":
         # "Orlando FL 32" has a state and a partial ZIP, and every ZIP of Florida starts with 3.
         number = tokens[1].word
         is_partial_postcode = len(tokens) == 2 and number.startswith("3")
-        follows_street = find_street_end(street_tokens) == len(street_tokens)
         return len(number) > 2 or (is_partial_postcode and not follows_street)
     if tokens[0].word not in _DESIGNATORS:
         return not has_street_name(street_tokens)
@@ -157,7 +182,7 @@ def _is_route_number_sign(street_tokens: list[Token], token: Token) -> bool:
     return (
         token.word in {"#", "NO"}
         and requires_route_number(street_tokens)
-        and street_tokens[-1].abbreviation in ROUTE_WORDS | {"RD"}
+        and ends_with_route_type(street_tokens)
     )
 
 

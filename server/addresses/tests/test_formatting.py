@@ -8,6 +8,7 @@ from addresses.formatting import format_city, format_name
     [
         *("E Main St", "Pennsylvania Ave NW", "McKinley Ave", "5th St", "O'Fallon", "US Hwy 42"),
         *("Avenue of the Americas", "The Dalles", "State Rd A1A", "Co Rd MM", "Winston-Salem"),
+        *("NC 55", "OH-161", "LA Hwy 1", "La Salle St", "RM 620", "FM 1960 Rd W", "Co Hwy 5"),
     ],
 )
 def test_format_name_restores_display_case(expected_name):

@@ -32,6 +32,9 @@ def parse_address(query, state_code="OH"):
         "100 E Main St c/o Jane Doe Columbus",
         "100 e main st columbus leave at front desk",
         "100 E Main St Columbus zip code 43215",
+        "100 E Main St Columbus Ph: 614-555-0100 x22",
+        "100 E Main StColumbus, OH 43215",
+        "100 E Main St Columbus-OH-43215",
         "Address: 100 E Main St City: Columbus State: OH Zip: 43215",
     ],
 )
@@ -48,9 +51,26 @@ def test_leading_business_name_is_removed(name):
 
 
 @pytest.mark.parametrize(
+    ("name", "street"),
+    [
+        ("5 Guys", "BROADWAY"),
+        ("76 Gas Station,", "CAMINO DIABLO"),
+        ("84 Lumber,", "LANCASTER PIKE"),
+        ("Ace Hardware", "24 1/2 RD"),
+    ],
+)
+def test_business_name_is_removed_before_an_unusual_street(name, street):
+    assert parse_address(f"{name} 100 {street}") == ("100", street, "")
+
+
+@pytest.mark.parametrize(
     "query",
     [
         "3. 90 Elm St, Toledo",
+        "Pier 1 Imports, 90 Elm St, Toledo",
+        "90 Elm St Toledo keypad 4821",
+        "90 Elm St, Toledo \N{MIDDLE DOT} 2.3 mi",
+        "90 Elm St, Toledo, 2:30pm",
         "Store 512 90 Elm St, Toledo",
         "Order #48213 - 90 Elm St, Toledo",
         "90 Elm St Toledo gate code 4821",
@@ -106,10 +126,29 @@ def test_street_is_rewritten_for_the_provider(query, expected_street):
         *("OH-161", "OH 161", "US-42", "US 42", "STATE ROUTE 13", "CO RD 45300", "M 59"),
         *("12 MILE RD", "W 12300 S", "BAY 25TH ST", "AVENUE A", "OFFICE PARK DR", "FRONT ST"),
         *("I 49 S SERVICE RD", "29 PALMS HWY", "2700 N AVE", "PIN OAK DR"),
+        *("FL 50", "RM 2222", "RR 12", "FARM TO MARKET 1431", "FARM TO MARKET RD 407"),
+        *("ANDERSON COUNTY RD 452", "PARISH RD 120", "COUNTY TRUNK HWY M", "CTY RD K"),
+        *("W EXPRESSWAY 83", "AVENUE R 1/2", "LANE 11 1/2", "E STOP 11 RD", "HERON BAY S"),
     ],
 )
 def test_street_that_resembles_a_zip_or_unit_is_kept(street):
     assert parse_address(f"100 {street}") == ("100", street, "")
+
+
+@pytest.mark.parametrize("street", ["NORTH RD", "OLD FARM RD", "STATE RD", "E STOP 11 RD"])
+def test_zip_after_a_road_is_not_its_route_number(street):
+    parsed_query = parse_query(f"100 {street} 43215", "OH")[0]
+
+    assert (parsed_query.street, parsed_query.postcode_prefix) == (street, "43215")
+
+
+@pytest.mark.parametrize(
+    ("street", "unit"), [("NORTH RD", "#4"), ("EAST WEST HWY", "#718"), ("FOREST AVE", "4B")]
+)
+def test_unit_after_a_road_is_not_its_route_number(street, unit):
+    parsed_query = parse_query(f"100 {street} {unit}", "OH")[0]
+
+    assert (parsed_query.street, parsed_query.unit_number) == (street, unit)
 
 
 @pytest.mark.parametrize(
@@ -130,6 +169,12 @@ def test_street_that_resembles_a_zip_or_unit_is_kept(street):
         ("100 Main St appt 4 Toledo", "Appt 4"),
         ("100 Main St Apt Top, Toledo", "Apt Top"),
         ("100 Main St, Toledo, OH 43605 Apt4", "Apt 4"),
+        ("100 Main St-Ste-B, Toledo", "Ste B"),
+        ("100 Main St Bay 4 Toledo", "Bay 4"),
+        ("100 Main St 2 Floor Toledo", "2 Floor"),
+        ("100 Main St Building One Toledo", "Building One"),
+        ("100 Main St Apt 3 Rear Toledo", "Apt 3 Rear"),
+        ("100 Main St, Suite 500 West, Toledo", "Suite 500 West"),
     ],
 )
 def test_unit_is_separated_from_the_address(query, expected_unit):
@@ -140,6 +185,13 @@ def test_unit_is_separated_from_the_address(query, expected_unit):
 @pytest.mark.parametrize("unit", ["Apt 4B", "Floor 2"])
 def test_first_letter_of_the_city_is_not_part_of_the_unit(unit):
     assert parse_query(f"100 Main St {unit} T", "OH")[0].unit_number == unit
+
+
+@pytest.mark.parametrize(("unit", "city"), [("Lot 4", "ST LOUIS"), ("Apt 4", "O FALLON")])
+def test_first_word_of_the_city_does_not_change_the_unit(unit, city):
+    parsed_query = parse_query(f"100 Oak Ave {unit} {city}", "MO")[0]
+
+    assert (parsed_query.unit_number, parsed_query.city) == (unit, city)
 
 
 @pytest.mark.parametrize(

@@ -28,8 +28,6 @@ def test_request_has_the_selected_state_and_no_unit_or_other_state(request_searc
         ("1 Elm St NE", ["1 ELM ST NE, OH", "1 ELM ST, OH"]),
         ("1 Elm Boulev", ["1 ELM BOULEV, OH", "1 ELM BLVD, OH"]),
         ("1 1/2 Elm St", ["1 1/2 ELM ST, OH", "1 ELM ST, OH"]),
-        ("313-317 Elm St", ["313-317 ELM ST, OH", "313 ELM ST, OH"]),
-        ("112-10 Elm St", ["112-10 ELM ST, OH"]),
         ("1 Elm Str", ["1 ELM STR, OH", "1 ELM ST, OH"]),
         ("1 W 22 St", ["1 W 22 ST, OH", "1 W 22ND ST, OH"]),
         ("1 W 112", ["1 W 112, OH", "1 W 112TH, OH"]),
@@ -49,6 +47,34 @@ def test_requests_after_an_empty_response(request_search, provider, query, expec
     request_search(query)
 
     assert provider.requested_addresses == expected_addresses
+
+
+@pytest.mark.parametrize(
+    ("state_code", "expected_numbers"),
+    [
+        ("NY", ["313-317", "313"]),
+        ("NY", ["112-10"]),
+        ("HI", ["91-1001"]),
+        ("NH", ["12-14", "12"]),
+        ("PA", ["1200-04", "1200"]),
+    ],
+)
+def test_only_a_range_is_also_requested_by_its_first_number(
+    request_search, provider, state_code, expected_numbers
+):
+    request_search(f"{expected_numbers[0]} Elm St", state_code)
+
+    assert [address.split()[0] for address in provider.requested_addresses] == expected_numbers
+
+
+def test_last_word_of_a_city_is_not_requested_as_another_city(request_search, provider):
+    request_search("1 W 42 St New York", "NY")
+
+    assert provider.requested_addresses == [
+        "1 W 42 ST, NEW YORK, NY",
+        "1 W 42 ST, NY",
+        "1 W 42ND ST, NEW YORK, NY",
+    ]
 
 
 @pytest.mark.parametrize(

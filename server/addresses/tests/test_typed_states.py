@@ -61,6 +61,9 @@ def test_every_state_is_removed_after_a_city():
         ("476 5th Ave New York New York", "NY", "5TH AVE", "NEW YORK"),
         ("100 Elm Pl La Habra CA", "CA", "ELM PL", "LA HABRA"),
         ("100 Main St Co", "OH", "MAIN ST", "CO"),
+        ("350 S 400 E Salt La", "UT", "S 400 E", "SALT LA"),
+        ("7400 Elm Ter, Overland Pa", "KS", "ELM TER", "OVERLAND PA"),
+        ("710 Camino Lejo, Santa Fe, New Me", "NM", "CAMINO LEJO", "SANTA FE"),
     ],
 )
 def test_state_like_word_survives(query, state_code, expected_street, expected_city):
