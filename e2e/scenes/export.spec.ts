@@ -22,6 +22,22 @@ test('export', async ({page, phone}) => {
   await captureScene(page, 'export-saved');
 });
 
+test('second export, shared', async ({page, phone}) => {
+  await phone.openApp({
+    places: buildSamplePlaces(),
+    settings: {
+      lastExport: {createdAt: '2026-12-18T20:15:00.000Z', dataRevision: 0},
+    },
+  });
+  await openSettingsRow(page, 'Export encrypted file');
+  await clickButton(page, 'Copy key');
+  await captureScene(page, 'export-new-key-copied');
+
+  await clickButton(page, 'I saved it');
+  await phone.captureSavedFile(() => clickButton(page, 'Share'));
+  await captureScene(page, 'export-shared');
+});
+
 test('canceled and failed save', async ({page, phone}) => {
   phone.errorMonitor.allowErrorsContaining(CRASH_REPORT_PREFIX);
   await phone.openApp({places: buildSamplePlaces()});

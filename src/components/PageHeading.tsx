@@ -2,6 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 
 import {useAnnouncement} from '@/hooks/useAnnouncement';
+import {useIsCompactWindow} from '@/hooks/useIsCompactWindow';
 
 import {AppText} from './AppText';
 
@@ -17,6 +18,7 @@ export function PageHeading({
   description,
 }: PageHeadingProps): ReactElement {
   useAnnouncement(title);
+  const titleVariant = useIsCompactWindow() ? 'title' : 'display';
   return (
     <View>
       {stepLabel ? (
@@ -24,7 +26,10 @@ export function PageHeading({
           {stepLabel}
         </AppText>
       ) : null}
-      <AppText role="heading" variant="display" maxFontSizeMultiplier={1.5}>
+      <AppText
+        role="heading"
+        variant={titleVariant}
+        maxFontSizeMultiplier={1.5}>
         {title}
       </AppText>
       <AppText color="textSecondary" className="pt-1.5">

@@ -29,7 +29,7 @@ export interface BackupSettings extends AccountBackupSettings {
   dataRevision: number;
   /** Random, and null until the first backup. */
   installationId: string | null;
-  /** The last export file that the user saved or shared. */
+  /** The last export file that the user saved, or shared and confirmed. */
   lastExport: {createdAt: string; dataRevision: number} | null;
 }
 

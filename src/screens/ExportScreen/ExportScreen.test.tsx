@@ -56,6 +56,36 @@ it.each([
   },
 );
 
+it.each([
+  ['Yes, it arrived', '1 place, exported'],
+  ['Close', '1 place, only on this phone'],
+])(
+  'after a share and "%s", Settings reads "%s"',
+  async (buttonName, expectedStatus) => {
+    await renderScreen();
+    await pressButton('I saved it');
+    await pressButton('Share');
+    await screen.findByText('Did the file arrive?');
+
+    await pressButton(buttonName);
+
+    expect(await screen.findByText(expectedStatus)).toBeOnTheScreen();
+  },
+);
+
+it('says that the key of an earlier export does not apply', async () => {
+  await renderApp({
+    places: [{}],
+    settings: {
+      lastExport: {createdAt: '2026-01-01T00:00:00.000Z', dataRevision: 0},
+    },
+  });
+
+  await openSettings('Export encrypted file');
+
+  expect(await screen.findByText('Save this new key')).toBeOnTheScreen();
+});
+
 it('asks before closing with an unsaved file', async () => {
   await renderScreen();
   await pressButton('I saved it');

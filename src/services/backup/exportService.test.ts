@@ -112,7 +112,7 @@ it('records the dataRevision that the delivered file contains', async () => {
   const {context, preparedExport} = await createExport();
   await savePlace(context, {address: buildPlaceAddress()});
 
-  await deliverExport(context, {preparedExport, method: 'shareFile'});
+  await deliverExport(context, {preparedExport, method: 'saveFile'});
 
   expect(await getSettings(context.database)).toMatchObject({
     dataRevision: 1,
@@ -120,17 +120,18 @@ it('records the dataRevision that the delivered file contains', async () => {
   });
 });
 
-it.each(['saveFile', 'shareFile'] as const)(
-  'does not record a canceled %s',
-  async method => {
-    const {context, fakes, preparedExport} = await createExport();
-    fakes.files.dialogOutcome = 'canceled';
+it.each([
+  ['canceled', 'saveFile'],
+  ['canceled', 'shareFile'],
+  ['completed', 'shareFile'],
+] as const)('does not record a %s %s', async (dialogOutcome, method) => {
+  const {context, fakes, preparedExport} = await createExport();
+  fakes.files.dialogOutcome = dialogOutcome;
 
-    await deliverExport(context, {preparedExport, method});
+  await deliverExport(context, {preparedExport, method});
 
-    expect((await getSettings(context.database)).lastExport).toBeNull();
-  },
-);
+  expect((await getSettings(context.database)).lastExport).toBeNull();
+});
 
 it('round-trips any records through an export to another installation', async () => {
   const {context: exporter} = await createTestContext();

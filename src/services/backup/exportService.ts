@@ -89,20 +89,30 @@ export async function prepareExport(
   };
 }
 
-/** Opens the system's save or share dialog, and records the export unless it is canceled. */
+/** Never rejects, because the file is delivered even if this write fails. */
+export async function recordExport(
+  context: ServiceContext,
+  {createdAt, dataRevision}: PreparedExport,
+): Promise<void> {
+  await saveSettings(context, {lastExport: {createdAt, dataRevision}}).catch(
+    error => reportError(context.platform.crashReporter, error),
+  );
+}
+
+/**
+ * Opens the system's save or share dialog, and records a completed save. A share
+ * is not recorded: on Android it completes as soon as the user chooses an app.
+ */
 export async function deliverExport(
   context: ServiceContext,
   {
-    preparedExport: {file, createdAt, dataRevision},
+    preparedExport,
     method,
   }: {preparedExport: PreparedExport; method: DeliveryMethod},
 ): Promise<FileDeliveryResult> {
-  const result = await context.platform.files[method](file);
-  if (result === 'completed') {
-    // The file is delivered even if this write fails.
-    await saveSettings(context, {lastExport: {createdAt, dataRevision}}).catch(
-      error => reportError(context.platform.crashReporter, error),
-    );
+  const result = await context.platform.files[method](preparedExport.file);
+  if (result === 'completed' && method === 'saveFile') {
+    await recordExport(context, preparedExport);
   }
   return result;
 }

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import FileLock from 'lucide-react-native/icons/file-lock';
 import type {ReactElement} from 'react';
 
-import {FAILURE_MESSAGES} from '@/components/backup/backupMessages';
+import {describeFailure} from '@/components/backup/backupMessages';
 import {CenteredNotice} from '@/components/backup/CenteredNotice';
 import {LabeledButton} from '@/components/LabeledButton';
 import {MAX_EXPORT_FILE_SIZE_MEGABYTES} from '@/models/backupLimits';
@@ -20,14 +20,13 @@ export function ExportFailure({
   onRetry,
 }: ExportFailureProps): ReactElement {
   const navigation = useNavigation();
-  const reason = getFailureReason(error);
-  const isTooLarge = reason === 'fileTooLarge';
+  const isTooLarge = getFailureReason(error) === 'fileTooLarge';
   return (
     <CenteredNotice
       icon={FileLock}
       tone="danger"
       title="Could not create the export"
-      message={isTooLarge ? SIZE_MESSAGE : FAILURE_MESSAGES[reason]}>
+      message={isTooLarge ? SIZE_MESSAGE : describeFailure(error)}>
       {isTooLarge ? (
         <LabeledButton
           label="Open Saved"

@@ -1,9 +1,10 @@
 import {useState, type ReactElement} from 'react';
 
+import {DoubleTapBlocker} from '@/components/DoubleTapBlocker';
 import {DiscardChangesGuard} from '@/modals/DiscardChangesGuard';
 import type {PreparedExport} from '@/services/backup/exportService';
 
-import {FileDeliveryStep} from './FileDeliveryStep';
+import {FileDeliveryStep, type DeliveryStatus} from './FileDeliveryStep';
 import {RecoveryKeyStep} from './RecoveryKeyStep';
 
 export function ExportSteps({
@@ -11,25 +12,30 @@ export function ExportSteps({
 }: {
   preparedExport: PreparedExport;
 }): ReactElement {
-  const [step, setStep] = useState<'key' | 'file' | 'delivered'>('key');
+  const [isKeySaved, setIsKeySaved] = useState(false);
+  const [deliveryStatus, setDeliveryStatus] =
+    useState<DeliveryStatus>('unsaved');
   return (
     <>
-      {step === 'key' ? (
+      {isKeySaved ? (
+        <>
+          <FileDeliveryStep
+            preparedExport={preparedExport}
+            status={deliveryStatus}
+            onStatusChange={setDeliveryStatus}
+          />
+          <DoubleTapBlocker />
+        </>
+      ) : (
         <RecoveryKeyStep
           recoveryKey={preparedExport.recoveryKey}
-          onConfirm={() => setStep('file')}
-        />
-      ) : (
-        <FileDeliveryStep
-          preparedExport={preparedExport}
-          isDelivered={step === 'delivered'}
-          onDelivered={() => setStep('delivered')}
+          onConfirm={() => setIsKeySaved(true)}
         />
       )}
       <DiscardChangesGuard
-        hasChanges={step !== 'delivered'}
+        hasChanges={deliveryStatus === 'unsaved'}
         title="Discard this export?"
-        cancelLabel="Go back"
+        cancelLabel="Keep it"
         message="The file is not saved yet. Your places stay on this phone, and a new export gets a new key."
       />
     </>

@@ -15,14 +15,30 @@ import {formatFileSize} from '@/models/backupLimits';
 import {formatCount} from '@/models/text';
 import {
   deliverExport,
+  recordExport,
   type PreparedExport,
 } from '@/services/backup/exportService';
 
+export type DeliveryStatus = 'unsaved' | 'shared' | 'saved';
+
 interface FileDeliveryStepProps {
   preparedExport: PreparedExport;
-  isDelivered: boolean;
-  onDelivered: () => void;
+  status: DeliveryStatus;
+  onStatusChange: (status: DeliveryStatus) => void;
 }
+
+const STORAGE_ADVICE =
+  'Keep the file somewhere other than this phone, such as a cloud drive.';
+
+const HEADINGS = {
+  unsaved: {title: 'Save the file', description: STORAGE_ADVICE},
+  shared: {
+    title: 'Did the file arrive?',
+    description:
+      'Doormark cannot tell whether the other app kept it. Check before you rely on it.',
+  },
+  saved: {title: 'Export complete', description: STORAGE_ADVICE},
+};
 
 const DELIVERY_OPTIONS = [
   {
@@ -35,16 +51,10 @@ const DELIVERY_OPTIONS = [
 ] as const;
 
 const RESULT_BANNERS = {
-  saveFile: {
+  completed: {
     tone: 'success',
     icon: CircleCheck,
     message: 'Export saved. You need the file and its key to import it.',
-  },
-  // The share dialog cannot tell whether the receiving app kept the file.
-  shareFile: {
-    tone: 'success',
-    icon: CircleCheck,
-    message: 'Export shared. Check that it arrived before you rely on it.',
   },
   canceled: {tone: 'warning', message: 'Canceled. That copy was not saved.'},
   failed: {
@@ -56,26 +66,32 @@ const RESULT_BANNERS = {
 
 export function FileDeliveryStep({
   preparedExport,
-  isDelivered,
-  onDelivered,
+  status,
+  onStatusChange,
 }: FileDeliveryStepProps): ReactElement {
   const navigation = useNavigation();
   const {file, placeCount, sizeBytes} = preparedExport;
   const {mutate, data, variables, isPending, isError} = useServiceMutation(
     deliverExport,
-    {onSuccess: result => result === 'completed' && onDelivered()},
+    {
+      onSuccess: (result, {method}) => {
+        if (result === 'completed' && status !== 'saved') {
+          onStatusChange(method === 'saveFile' ? 'saved' : 'shared');
+        }
+      },
+    },
   );
+  const confirmMutation = useServiceMutation(recordExport);
   const result = isError ? 'failed' : data;
-  const bannerName = result === 'completed' ? variables?.method : result;
+  const isDelivered = status !== 'unsaved';
+  const isAwaitingConfirmation = status === 'shared' && result === 'completed';
   return (
     <>
       <ScreenScrollView contentContainerClassName="gap-5 pt-3">
-        <PageHeading
-          stepLabel="Step 2 of 2"
-          title={isDelivered ? 'Export complete' : 'Save the file'}
-          description="Keep the file somewhere other than this phone, such as a cloud drive."
-        />
-        {bannerName ? <StatusBanner {...RESULT_BANNERS[bannerName]} /> : null}
+        <PageHeading stepLabel="Step 2 of 2" {...HEADINGS[status]} />
+        {result && !isAwaitingConfirmation ? (
+          <StatusBanner {...RESULT_BANNERS[result]} />
+        ) : null}
         <FileCard
           name={file.name}
           details={`${formatCount(placeCount, 'place')} · ${formatFileSize(sizeBytes)} · Encrypted`}
@@ -94,7 +110,19 @@ export function FileDeliveryStep({
             {...buttonProps}
           />
         ))}
-        {isDelivered && (
+        {status === 'shared' && (
+          <LabeledButton
+            label="Yes, it arrived"
+            isLoading={confirmMutation.isPending}
+            onPress={() =>
+              confirmMutation.mutate(preparedExport, {
+                onSuccess: () => navigation.goBack(),
+              })
+            }
+            className="w-full"
+          />
+        )}
+        {status === 'saved' && (
           <LabeledButton
             label="Done"
             onPress={navigation.goBack}

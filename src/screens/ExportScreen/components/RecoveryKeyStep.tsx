@@ -2,21 +2,35 @@ import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import {useState, type ReactElement} from 'react';
-import {Platform, View, type TextStyle} from 'react-native';
+import {View, type TextStyle} from 'react-native';
 
 import {AppText} from '@/components/AppText';
+import {RECOVERY_KEY_FONT_FAMILY} from '@/components/backup/recoveryKeyFont';
 import {LabeledButton} from '@/components/LabeledButton';
 import {PageHeading} from '@/components/PageHeading';
 import {ScreenFooter} from '@/components/ScreenFooter';
 import {ScreenScrollView} from '@/components/ScreenScrollView';
 import {StatusBanner} from '@/components/StatusBanner';
 import {useServiceContext} from '@/hooks/useServiceContext';
+import {useSettings} from '@/hooks/useSettings';
 import {splitRecoveryKey} from '@/models/recoveryKey';
 
 const KEY_GROUP_STYLE: TextStyle = {
-  fontFamily: Platform.select({ios: 'Menlo', default: 'monospace'}),
+  fontFamily: RECOVERY_KEY_FONT_FAMILY,
   fontWeight: 'bold',
   letterSpacing: 2,
+};
+
+const FIRST_KEY_HEADING = {
+  title: 'Save your recovery key',
+  description:
+    'It is shown only once. Without it nobody can open your export, not even us.',
+};
+
+const LATER_KEY_HEADING = {
+  title: 'Save this new key',
+  description:
+    'It is shown only once. Your earlier key does not open this export.',
 };
 
 interface RecoveryKeyStepProps {
@@ -29,6 +43,7 @@ export function RecoveryKeyStep({
   onConfirm,
 }: RecoveryKeyStepProps): ReactElement {
   const {clipboard} = useServiceContext().platform;
+  const {lastExport} = useSettings();
   const [isCopied, setIsCopied] = useState(false);
   const groups = splitRecoveryKey(recoveryKey);
 
@@ -42,8 +57,7 @@ export function RecoveryKeyStep({
       <ScreenScrollView contentContainerClassName="gap-5 pt-3">
         <PageHeading
           stepLabel="Step 1 of 2"
-          title="Save your recovery key"
-          description="It is shown only once. Without it nobody can open your export, not even us."
+          {...(lastExport ? LATER_KEY_HEADING : FIRST_KEY_HEADING)}
         />
         <View className="gap-4 rounded-card bg-surfaceMuted p-4">
           <View className="flex-row flex-wrap justify-center">
@@ -70,7 +84,11 @@ export function RecoveryKeyStep({
         <StatusBanner
           tone="warning"
           icon={KeyRound}
-          message="Keep the key apart from the file, such as in a password manager or on paper."
+          message={
+            isCopied
+              ? 'Now paste the key somewhere apart from the file, such as a password manager.'
+              : 'Keep the key apart from the file, such as in a password manager or on paper.'
+          }
         />
       </ScreenScrollView>
       <ScreenFooter>
