@@ -48,3 +48,21 @@ test('Settings reports a saved export', async ({page, phone}) => {
 
   await expect(getVisibleText(page, '5 places, exported')).toBeVisible();
 });
+
+test('the key field stays visible in the height that a keyboard leaves', async ({
+  page,
+  phone,
+}) => {
+  await phone.openApp();
+  await openSettingsRow(page, 'Import from a file');
+  await phone.pickFile(
+    {name: 'doormark-2026-11-02-140000.json', text: '{}'},
+    () => clickButton(page, 'Choose file'),
+  );
+
+  await page.setViewportSize({width: 320, height: 290});
+
+  await expect(
+    page.getByRole('textbox', {name: 'Recovery key'}),
+  ).toBeInViewport({ratio: 1});
+});

@@ -74,7 +74,7 @@ export async function confirmRestore(
   await page.getByRole('radio', {name: new RegExp(`^${modeLabel}`)}).click();
   await clickButton(page, 'Continue');
   await clickButton(page, modeLabel);
-  await page.getByText(/^(Restore|Import) complete$/).waitFor();
+  await page.getByText(/^(Restore|Import) complete/).waitFor();
 }
 
 export function readPlaceRows(phone: Phone): Promise<unknown[][]> {

@@ -6,6 +6,7 @@ import {
   SAVED_PLACE_COLUMNS,
   type SavedPlaceRow,
 } from './savedPlaceRepository';
+import {createPlaceholders} from './statements';
 
 /** Includes Recently deleted. */
 export async function listPlaceIds(executor: SqlExecutor): Promise<string[]> {
@@ -25,7 +26,7 @@ export async function listPlaceRecords(
 ): Promise<PlaceRecords> {
   function selectRows<Row>(query: string, idColumn: string): Promise<Row[]> {
     const whereClause = placeIds
-      ? `WHERE ${idColumn} IN (${placeIds.map(() => '?').join(', ')})`
+      ? `WHERE ${idColumn} IN (${createPlaceholders(placeIds)})`
       : '';
     return transaction.execute(
       `${query} ${whereClause} ORDER BY ${idColumn}`,

@@ -29,6 +29,15 @@ export function isExportFileTooLarge(sizeBytes: number): boolean {
   return sizeBytes > MAX_EXPORT_FILE_SIZE_MEGABYTES * BYTES_PER_MEGABYTE;
 }
 
+export function assertExportFileSize(sizeBytes: number): void {
+  if (isExportFileTooLarge(sizeBytes)) {
+    throw new BackupError(
+      'fileTooLarge',
+      `Export file exceeds ${MAX_EXPORT_FILE_SIZE_MEGABYTES} MB: sizeBytes=${sizeBytes}`,
+    );
+  }
+}
+
 /** For example "12 KB" or "3.4 MB". */
 export function formatFileSize(sizeBytes: number): string {
   return sizeBytes < BYTES_PER_MEGABYTE

@@ -4,9 +4,6 @@ export const RECOVERY_KEY_LENGTH = 24;
 const GROUP_LENGTH = 4;
 const CROCKFORD_BASE32_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 
-// Includes the typographic dashes and zero-width characters that note apps insert.
-const SEPARATORS = /[\s\-\u00ad\u200b-\u2015\u2212]/g;
-
 /** Maps each byte to one character. 32 divides 256, so the result is uniform. */
 export function createRecoveryKey(randomBytes: Uint8Array): string {
   return Array.from(randomBytes, byte =>
@@ -17,8 +14,8 @@ export function createRecoveryKey(randomBytes: Uint8Array): string {
 /** Returns the form that is the PBKDF2 password: upper case, without separators. */
 export function normalizeRecoveryKey(typedKey: string): string {
   return typedKey
-    .replace(SEPARATORS, '')
     .toUpperCase()
+    .replace(/[^0-9A-Z]/g, '')
     .replaceAll('O', '0')
     .replace(/[IL]/g, '1');
 }

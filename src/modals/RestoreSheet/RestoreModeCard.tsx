@@ -1,9 +1,6 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
-import {AppIcon} from '@/components/AppIcon';
 import {AppText} from '@/components/AppText';
 import {PressableSurface} from '@/components/PressableSurface';
 import {mergeClassNames} from '@/theme/mergeClassNames';
@@ -32,10 +29,13 @@ export function RestoreModeCard({
         'flex-row gap-3 rounded-card border border-border px-4 py-3.5',
         isSelected && 'border-personal bg-personalTint',
       )}>
-      <AppIcon
-        icon={isSelected ? CircleDot : Circle}
-        color={isSelected ? 'personal' : 'textSecondary'}
-      />
+      <View
+        className={mergeClassNames(
+          'mt-px h-[22px] w-[22px] items-center justify-center rounded-full border-2',
+          isSelected ? 'border-personal' : 'border-textSecondary',
+        )}>
+        {isSelected && <View className="h-3 w-3 rounded-full bg-personal" />}
+      </View>
       <View className="flex-1">
         <AppText variant="headline">{title}</AppText>
         <AppText variant="caption" color="textSecondary">

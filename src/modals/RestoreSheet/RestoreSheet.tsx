@@ -6,6 +6,7 @@ import {LabeledButton} from '@/components/LabeledButton';
 import {ScreenFooter} from '@/components/ScreenFooter';
 import {ScreenScrollView} from '@/components/ScreenScrollView';
 import {StatusBanner} from '@/components/StatusBanner';
+import {useSettings} from '@/hooks/useSettings';
 import {formatRelativeDateTime} from '@/models/dateFormats';
 import type {RestoreMode} from '@/models/restorePlan';
 import {formatCount} from '@/models/text';
@@ -13,7 +14,11 @@ import type {RestorePreview} from '@/services/backup/restoreService';
 
 import {ConfirmationSheet} from '../ConfirmationSheet';
 import {ModalSheet} from '../ModalSheet';
-import {describeChanges, describeLosses} from './restoreMessages';
+import {
+  describeChanges,
+  describeLosses,
+  describeMerge,
+} from './restoreMessages';
 import {RestoreModeOptions} from './RestoreModeOptions';
 import {useRestoreFlow} from './useRestoreFlow';
 
@@ -31,7 +36,13 @@ export function RestoreSheet({
 }): ReactElement {
   const {payload, createdAt, snapshot} = initialPreview.source;
   const {verb, origin, noun} = snapshot ? SNAPSHOT_WORDING : FILE_WORDING;
-  const flow = useRestoreFlow(initialPreview, `${verb} complete`);
+  const {backupEnabled} = useSettings();
+  // On a new phone, the user may assume that the old phone's opt-in carries over.
+  const successMessage =
+    snapshot && !backupEnabled
+      ? 'Restore complete. Backup is still off: turn it on in Settings.'
+      : `${verb} complete`;
+  const flow = useRestoreFlow(initialPreview, successMessage);
   const [isDismissed, setIsDismissed] = useState(false);
   const [mode, setMode] = useState<RestoreMode>('merge');
   const isConfirmationOpen =
@@ -49,7 +60,7 @@ export function RestoreSheet({
         }
       : {
           title: `Merge this ${noun}?`,
-          message: `${describeChanges(counts)} No place is removed.`,
+          message: describeMerge(counts),
           confirmLabel: 'Merge',
         };
   return (
@@ -57,7 +68,11 @@ export function RestoreSheet({
       <ModalSheet
         isOpen={flow.step === 'choosing' && !isDismissed}
         title={`${verb} ${formatCount(payload.places.length, 'place')}`}
-        subtitle={`${origin} · ${formatRelativeDateTime(createdAt)}`}
+        subtitle={
+          createdAt
+            ? `${origin} · ${formatRelativeDateTime(createdAt)}`
+            : undefined
+        }
         onClose={() => setIsDismissed(true)}>
         <ScreenScrollView contentContainerClassName="gap-3 pb-3 pt-2">
           {flow.error && (

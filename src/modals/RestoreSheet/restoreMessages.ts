@@ -18,6 +18,15 @@ export function describeChanges({
   return `Adds ${formatCount(addedCount, 'place')}${updateText}.`;
 }
 
+export function describeMerge(counts: RestoreCounts): string {
+  return compact([
+    describeChanges(counts),
+    counts.updatedCount > 0 &&
+      'A newer name, entrance or note replaces the one on this phone.',
+    'No place is removed.',
+  ]).join(' ');
+}
+
 /** What Replace destroys. The result is empty when nothing is lost. */
 export function describeLosses({
   removedCount,

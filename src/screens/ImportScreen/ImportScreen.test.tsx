@@ -68,3 +68,16 @@ it('refuses a file over 64 MB without asking for its key', async () => {
   expect(await screen.findByText(/over the 64 MB limit/)).toBeOnTheScreen();
   expect(screen.queryByLabelText('Recovery key')).toBeNull();
 });
+
+it('keeps the file and the typed key when another file is refused', async () => {
+  const {fakes} = await renderScreenWithFile();
+  await submitKey('7KQ0');
+  await screen.findByText(DECRYPTION_MESSAGE);
+
+  fakes.files.fileToPick = {name: 'video.mp4', text: '', sizeBytes: 2 ** 30};
+  await pressButton('Change file');
+  await screen.findByText(/over the 64 MB limit/);
+
+  expect(screen.getByText(FILE.name)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Recovery key')).toHaveDisplayValue('7KQ0');
+});

@@ -50,6 +50,25 @@ it('shows what each mode adds, updates and removes', async () => {
   );
 });
 
+it('says what a merge overwrites before it is confirmed', async () => {
+  await renderPreview([{id: 'place-0'}]);
+
+  await pressButton('Continue');
+
+  expect(
+    await screen.findByText(/note replaces the one on this phone/),
+  ).toBeOnTheScreen();
+});
+
+it('says that backup is still off after a restore', async () => {
+  await renderPreview();
+
+  await pressButton('Continue');
+  await pressButton('Merge');
+
+  expect(await screen.findByText(/Backup is still off/)).toBeOnTheScreen();
+});
+
 it('brings back deleted places when that option is checked', async () => {
   const {user, context} = await renderPreview([
     {id: 'place-0', deletedAt: new Date().toISOString()},

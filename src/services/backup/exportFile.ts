@@ -1,7 +1,7 @@
 import {z} from 'zod';
 
 import {BackupError} from '@/models/backupError';
-import {isExportFileTooLarge} from '@/models/backupLimits';
+import {assertExportFileSize} from '@/models/backupLimits';
 import type {ProgressListener} from '@/models/backupProgress';
 import {normalizeRecoveryKey} from '@/models/recoveryKey';
 import type {CryptoAdapter} from '@/platform/crypto';
@@ -20,7 +20,8 @@ const BYTE_ORDER_MARK = /^\ufeff/;
 const formatSchema = z.object({format: z.string()});
 const exportFileSchema = z.object({
   format: z.literal(FORMAT_NAME),
-  createdAt: z.iso.datetime({offset: true}),
+  // For display only, so an invalid value must not block the import.
+  createdAt: z.iso.datetime({offset: true}).nullable().catch(null),
   salt: z.string(),
   iv: z.string(),
   ciphertext: z.string(),
@@ -66,12 +67,7 @@ export async function readExportFile(
   cryptoAdapter: CryptoAdapter,
   {file, recoveryKey, onProgress}: ExportFileInput,
 ): Promise<RestoreSource> {
-  if (isExportFileTooLarge(file.sizeBytes)) {
-    throw new BackupError(
-      'fileTooLarge',
-      `Export file exceeds the size limit: sizeBytes=${file.sizeBytes}`,
-    );
-  }
+  assertExportFileSize(file.sizeBytes);
   await beginStage('decrypting', onProgress);
   // Outside the try block, because a failed read says nothing about the key.
   const text = await file.readText();

@@ -42,6 +42,7 @@ async function encryptFileText(plaintext: string) {
 it.each([
   ['unchanged', VERSION_1_EXPORT_TEXT],
   ['re-indented', JSON.stringify(version1Export, null, '\t')],
+  ['with an invalid createdAt', buildFileText({createdAt: '11/2/2026 14:00'})],
   ['with a byte order mark', `\ufeff${VERSION_1_EXPORT_TEXT}`],
   [
     'with CRLF',
@@ -56,6 +57,7 @@ it.each([
   ' 7kq0 m9xd 4tw1\nb6rn c3vf 8ygp ',
   '7KQO-M9XD-4TWI-B6RN-C3VF-8YGP',
   '7kqo–m9xd–4twl–b6rn–c3vf–8ygp',
+  '“7KQ0. M9XD. 4TW1. B6RN. C3VF. 8YGP”',
 ])('accepts the key as %j', async recoveryKey => {
   expect(await readPayload(VERSION_1_EXPORT_TEXT, recoveryKey)).toEqual(
     version1Payload,

@@ -1,3 +1,4 @@
+import {assertExportFileSize} from '@/models/backupLimits';
 import type {PickedFile} from '@/platform/files';
 import type {ServiceContext} from '@/services/serviceContext';
 
@@ -5,10 +6,14 @@ import {readExportFile, type ExportFileInput} from './exportFile';
 import {previewRestore, type RestorePreview} from './restoreService';
 
 /** Resolves to null when the user cancels. */
-export function pickImportFile({
+export async function pickImportFile({
   platform,
 }: ServiceContext): Promise<PickedFile | null> {
-  return platform.files.pickFile();
+  const file = await platform.files.pickFile();
+  if (file) {
+    assertExportFileSize(file.sizeBytes);
+  }
+  return file;
 }
 
 export async function previewImport(

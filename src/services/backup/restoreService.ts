@@ -36,7 +36,8 @@ interface SnapshotReference {
 /** A validated payload from a cloud snapshot or an export file. */
 export interface RestoreSource {
   payload: BackupPayload;
-  createdAt: string;
+  /** Null for an export file without a valid `createdAt`. */
+  createdAt: string | null;
   /** Absent for an export file. */
   snapshot?: SnapshotReference;
 }

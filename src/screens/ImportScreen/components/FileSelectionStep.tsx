@@ -8,30 +8,26 @@ import {LabeledButton} from '@/components/LabeledButton';
 import {PageHeading} from '@/components/PageHeading';
 import {ScreenFooter} from '@/components/ScreenFooter';
 import {ScreenScrollView} from '@/components/ScreenScrollView';
-import {StatusBanner} from '@/components/StatusBanner';
 import {RECOVERY_KEY_LENGTH} from '@/models/recoveryKey';
 
 interface FileSelectionStepProps {
-  /** Why the last chosen file cannot be imported. */
-  errorMessage: string | null;
+  pickErrorBanner: ReactElement | null;
   isPicking: boolean;
   onPickFile: () => void;
 }
 
 export function FileSelectionStep({
-  errorMessage,
+  pickErrorBanner,
   isPicking,
   onPickFile,
 }: FileSelectionStepProps): ReactElement {
   return (
     <>
       <ScreenScrollView contentContainerClassName="gap-5 pt-3">
-        {errorMessage ? (
-          <StatusBanner tone="danger" message={errorMessage} />
-        ) : null}
+        {pickErrorBanner}
         <PageHeading
           title="Choose your export"
-          description="Nothing on this phone changes until you have seen what is in it. You need two things:"
+          description="Nothing on this phone changes until you confirm. You need two things:"
         />
         <InfoRow
           icon={FileLock}

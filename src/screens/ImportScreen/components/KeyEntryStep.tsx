@@ -1,29 +1,29 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useEffect, type ReactElement} from 'react';
-import {useForm, useWatch} from 'react-hook-form';
-import {Keyboard, View} from 'react-native';
+import {useForm} from 'react-hook-form';
+import {Keyboard} from 'react-native';
 import {z} from 'zod';
 
-import {AppText} from '@/components/AppText';
 import {
   describeFailure,
   FAILURE_MESSAGES,
 } from '@/components/backup/backupMessages';
 import {BackupProgressBar} from '@/components/backup/BackupProgressBar';
 import {FileCard} from '@/components/backup/FileCard';
-import {FormTextField} from '@/components/FormTextField';
 import {LabeledButton} from '@/components/LabeledButton';
 import {ScreenFooter} from '@/components/ScreenFooter';
 import {ScreenScrollView} from '@/components/ScreenScrollView';
 import {StatusBanner} from '@/components/StatusBanner';
 import {TextAction} from '@/components/TextAction';
 import {useProgressMutation} from '@/hooks/useProgressMutation';
+import {useScrollIntoView} from '@/hooks/useScrollIntoView';
 import {RestoreSheet} from '@/modals/RestoreSheet/RestoreSheet';
 import {formatFileSize} from '@/models/backupLimits';
-import {normalizeRecoveryKey, RECOVERY_KEY_LENGTH} from '@/models/recoveryKey';
 import type {PickedFile} from '@/platform/files';
 import {getFailureReason} from '@/services/backup/failureReason';
 import {previewImport} from '@/services/backup/importService';
+
+import {RecoveryKeyField} from './RecoveryKeyField';
 
 const keyFormSchema = z.object({
   recoveryKey: z.string().trim().min(1, 'Enter the recovery key.'),
@@ -31,6 +31,7 @@ const keyFormSchema = z.object({
 
 interface KeyEntryStepProps {
   file: PickedFile;
+  pickErrorBanner: ReactElement | null;
   onPickFile: () => void;
 }
 
@@ -40,13 +41,14 @@ function isDecryptionFailure(error: unknown): boolean {
 
 export function KeyEntryStep({
   file,
+  pickErrorBanner,
   onPickFile,
 }: KeyEntryStepProps): ReactElement {
   const {control, handleSubmit, setError, clearErrors} = useForm({
     resolver: zodResolver(keyFormSchema),
     defaultValues: {recoveryKey: ''},
   });
-  const typedKey = useWatch({control, name: 'recoveryKey'});
+  const {scrollViewProps, onTargetLayout} = useScrollIntoView();
   const {mutate, reset, data, error, progress, isPending, submittedAt} =
     useProgressMutation((context, recoveryKey: string, {onProgress}) =>
       previewImport(context, {file, recoveryKey, onProgress}),
@@ -70,8 +72,10 @@ export function KeyEntryStep({
   );
   return (
     <>
-      {/* No page heading: the field must stay above the keyboard on a small phone. */}
-      <ScreenScrollView contentContainerClassName="gap-4 pt-2">
+      <ScreenScrollView
+        contentContainerClassName="gap-4 pt-2"
+        {...scrollViewProps}>
+        {pickErrorBanner}
         <FileCard
           name={file.name}
           details={formatFileSize(file.sizeBytes)}
@@ -83,24 +87,11 @@ export function KeyEntryStep({
             />
           }
         />
-        <View className="gap-1.5">
-          <FormTextField
-            control={control}
-            name="recoveryKey"
-            label="Recovery key"
-            placeholder="Type or paste the key"
-            autoCapitalize="characters"
-            autoComplete="off"
-            autoCorrect={false}
-            spellCheck={false}
-            returnKeyType="go"
-            onSubmitEditing={() => submitKey()}
-          />
-          <AppText variant="caption" color="textSecondary">
-            {normalizeRecoveryKey(typedKey).length} of {RECOVERY_KEY_LENGTH}{' '}
-            characters. Capitals, spaces and hyphens do not matter.
-          </AppText>
-        </View>
+        <RecoveryKeyField
+          control={control}
+          onSubmit={submitKey}
+          onLayout={onTargetLayout}
+        />
         {isDecryptionFailure(error) ? (
           <StatusBanner
             tone="neutral"

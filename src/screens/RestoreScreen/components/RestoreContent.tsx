@@ -6,11 +6,10 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
-import {FAILURE_MESSAGES} from '@/components/backup/backupMessages';
+import {describeFailure} from '@/components/backup/backupMessages';
 import {useIsOnline} from '@/hooks/useIsOnline';
 import {useSettings} from '@/hooks/useSettings';
 import {useSnapshots} from '@/hooks/useSnapshots';
-import {getFailureReason} from '@/services/backup/failureReason';
 
 import {RestoreEmptyState} from './RestoreEmptyState';
 import {SnapshotList} from './SnapshotList';
@@ -55,7 +54,7 @@ export function RestoreContent(): ReactElement {
         icon={CloudAlert}
         tone="danger"
         title="Could not load your backups"
-        message={FAILURE_MESSAGES[getFailureReason(error)]}
+        message={describeFailure(error)}
         action={{label: 'Try again', onPress: refetch}}
       />
     );
