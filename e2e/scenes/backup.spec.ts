@@ -66,6 +66,22 @@ test('offline, with a long email address', async ({page, phone, server}) => {
   await captureScene(page, 'backup-delete-account-failed');
 });
 
+test('account deletion with a revoked session', async ({
+  page,
+  phone,
+  server,
+}) => {
+  const account = await server.createAccount();
+  await phone.openApp({account});
+  await openSettingsRow(page, 'Account & Backup');
+  await clickButton(page, 'Delete account and cloud data');
+  await server.callApi('POST', '/auth/sign-out', {token: account.token});
+  await clickButton(page, 'Delete account');
+  await page.getByText('Your account may still exist').waitFor();
+
+  await captureScene(page, 'backup-delete-account-unconfirmed');
+});
+
 test('snapshot from another installation', async ({page, phone, server}) => {
   const account = await server.createAccount();
   await uploadOtherSnapshot(server, account, buildNumberedPlaces(128));

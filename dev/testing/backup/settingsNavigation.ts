@@ -7,7 +7,7 @@ export async function pressButton(name: string | RegExp): Promise<void> {
 }
 
 export async function openSettings(rowTitle?: string): Promise<void> {
-  await userEvent.press(screen.getByRole('tab', {name: 'Settings'}));
+  await userEvent.press(screen.getByRole('tab', {name: /^Settings/}));
   if (rowTitle) {
     await pressButton(rowTitle);
   }

@@ -140,3 +140,32 @@ it('shows a failed account deletion', async () => {
     await screen.findByText(/Could not confirm the deletion/),
   ).toBeOnTheScreen();
 });
+
+it('says that the account may still exist when its deletion gets a 401', async () => {
+  const {api} = await renderScreen();
+  api.onDelete('/account').reply(401);
+
+  await pressButton('Delete account and cloud data');
+  await pressButton('Delete account');
+
+  expect(
+    await screen.findByText('Your account may still exist'),
+  ).toBeOnTheScreen();
+});
+
+it.each([
+  {dataRevision: 1, warningCount: 0},
+  {dataRevision: 2, warningCount: 1},
+])(
+  'shows $warningCount sign-out warnings at dataRevision $dataRevision after a backup of revision 1',
+  async ({dataRevision, warningCount}) => {
+    await renderScreen({...buildBackedUpSettings(), dataRevision}, [
+      OWN_SNAPSHOT,
+    ]);
+
+    await pressButton('Sign out');
+    await screen.findByText('Sign out?');
+
+    expect(screen.queryAllByText(/back up first/)).toHaveLength(warningCount);
+  },
+);

@@ -37,6 +37,18 @@ it('shows why the last automatic backup failed', async () => {
   expect(await screen.findByText(/There was no connection/)).toBeOnTheScreen();
 });
 
+it('badges the Settings tab when an automatic backup is held', async () => {
+  await renderApp({
+    ...BACKED_UP_PHONE,
+    settings: {backupEnabled: true},
+    prepare: ({api}) => stubSnapshotRoutes(api, [buildSnapshotSummary()]),
+  });
+
+  expect(
+    await screen.findByRole('tab', {name: 'Settings, backup needs attention'}),
+  ).toBeOnTheScreen();
+});
+
 it('warns when the last snapshot is no longer listed', async () => {
   await renderApp({
     ...BACKED_UP_PHONE,

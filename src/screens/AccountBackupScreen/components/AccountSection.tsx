@@ -1,3 +1,4 @@
+import type {UseMutationResult} from '@tanstack/react-query';
 import LogOut from 'lucide-react-native/icons/log-out';
 import UserX from 'lucide-react-native/icons/user-x';
 import {useState, type ReactElement} from 'react';
@@ -5,21 +6,18 @@ import {View} from 'react-native';
 
 import {ListRow} from '@/components/ListRow';
 import {SectionHeading} from '@/components/SectionHeading';
-import {showSaveErrorToast, showToast} from '@/components/showToast';
-import {useServiceMutation} from '@/hooks/useServiceMutation';
 import {useSettings} from '@/hooks/useSettings';
-import {ConfirmationSheet} from '@/modals/ConfirmationSheet';
-import {signOut} from '@/services/account/accountService';
 
 import {DeleteAccountSheet} from './DeleteAccountSheet';
+import {SignOutSheet} from './SignOutSheet';
 
-export function AccountSection(): ReactElement {
-  const {email, backupEnabled} = useSettings();
+export function AccountSection({
+  deleteMutation,
+}: {
+  deleteMutation: UseMutationResult<void, Error, void>;
+}): ReactElement {
+  const {email} = useSettings();
   const [openSheet, setOpenSheet] = useState<'signOut' | 'delete' | null>(null);
-  const signOutMutation = useServiceMutation(signOut, {
-    onSuccess: () => showToast('Signed out'),
-    onError: showSaveErrorToast,
-  });
   const closeSheet = (): void => setOpenSheet(null);
   return (
     <View className="pt-2">
@@ -38,21 +36,10 @@ export function AccountSection(): ReactElement {
         isDestructive
         onPress={() => setOpenSheet('delete')}
       />
-      <ConfirmationSheet
-        isOpen={openSheet === 'signOut'}
-        title="Sign out?"
-        message={
-          backupEnabled
-            ? 'Backup turns off until you sign in and turn it on again. Your places stay on this phone, and earlier backups stay in your account.'
-            : 'Your places stay on this phone.'
-        }
-        confirmLabel="Sign out"
-        isConfirming={signOutMutation.isPending}
-        onCancel={closeSheet}
-        onConfirm={signOutMutation.mutate}
-      />
+      <SignOutSheet isOpen={openSheet === 'signOut'} onClose={closeSheet} />
       <DeleteAccountSheet
         isOpen={openSheet === 'delete'}
+        deleteMutation={deleteMutation}
         onClose={closeSheet}
       />
     </View>

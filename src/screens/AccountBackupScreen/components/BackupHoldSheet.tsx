@@ -33,7 +33,7 @@ export function BackupHoldSheet({
         <AppText>{describeHold(hold)}</AppText>
         <AppText color="textSecondary">
           Your account keeps only its {MAX_SNAPSHOT_COUNT} newest backups, so
-          backing up this phone will in time push that one out.
+          backups of this phone will eventually replace it.
         </AppText>
       </ScreenScrollView>
       <ScreenFooter>

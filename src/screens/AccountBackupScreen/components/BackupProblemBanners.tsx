@@ -20,7 +20,8 @@ export function BackupProblemBanners({
       <StatusBanner
         key={problem.kind}
         tone={tone}
-        message={`${title}. ${description}`}
+        title={title}
+        message={description}
         action={actionsByKind[problem.kind]}
       />
     );

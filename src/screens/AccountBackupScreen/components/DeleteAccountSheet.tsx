@@ -1,29 +1,23 @@
+import type {UseMutationResult} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 
-import {showToast} from '@/components/showToast';
 import {StatusBanner} from '@/components/StatusBanner';
-import {useServiceMutation} from '@/hooks/useServiceMutation';
 import {ConfirmationSheet} from '@/modals/ConfirmationSheet';
-import {deleteAccount} from '@/services/account/accountService';
 
 interface DeleteAccountSheetProps {
   isOpen: boolean;
+  deleteMutation: UseMutationResult<void, Error, void>;
   onClose: () => void;
 }
 
 export function DeleteAccountSheet({
   isOpen,
+  deleteMutation,
   onClose,
 }: DeleteAccountSheetProps): ReactElement {
-  const deleteMutation = useServiceMutation(deleteAccount, {
-    onSuccess: () => showToast('Account deleted'),
-  });
-
   function cancelDeletion(): void {
-    if (!deleteMutation.isPending) {
-      deleteMutation.reset();
-      onClose();
-    }
+    deleteMutation.reset();
+    onClose();
   }
 
   return (

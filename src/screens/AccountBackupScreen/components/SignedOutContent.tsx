@@ -12,13 +12,18 @@ import {PageHeading} from '@/components/PageHeading';
 import {ScreenFooter} from '@/components/ScreenFooter';
 import {ScreenScrollView} from '@/components/ScreenScrollView';
 import {showSaveErrorToast} from '@/components/showToast';
+import {StatusBanner} from '@/components/StatusBanner';
 import {useServiceMutation} from '@/hooks/useServiceMutation';
 import {MAX_SNAPSHOT_COUNT} from '@/models/backupLimits';
 import {saveSettings} from '@/services/settingsService';
 
 import {BackupProblemBanners} from './BackupProblemBanners';
 
-export function SignedOutContent(): ReactElement {
+export function SignedOutContent({
+  isDeletionUnconfirmed,
+}: {
+  isDeletionUnconfirmed: boolean;
+}): ReactElement {
   const navigation = useNavigation();
   const saveMutation = useServiceMutation(saveSettings, {
     onError: showSaveErrorToast,
@@ -27,6 +32,13 @@ export function SignedOutContent(): ReactElement {
   return (
     <>
       <ScreenScrollView contentContainerClassName="gap-5 pt-2">
+        {isDeletionUnconfirmed && (
+          <StatusBanner
+            tone="danger"
+            title="Your account may still exist"
+            message="You were signed out before the deletion was confirmed. Sign in and delete it again."
+          />
+        )}
         <BackupProblemBanners
           actionsByKind={{stopped: {label: 'Dismiss', onPress: dismissNotice}}}
         />

@@ -5,20 +5,17 @@ import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import FileLock from 'lucide-react-native/icons/file-lock';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type {ReactElement} from 'react';
-import {useWindowDimensions} from 'react-native';
 import {match} from 'ts-pattern';
 
 import {describeBackupProblem} from '@/components/backup/backupMessages';
 import {InfoRow, type InfoRowProps} from '@/components/InfoRow';
 import {PressableSurface} from '@/components/PressableSurface';
+import {useIsTextLarge} from '@/hooks/useIsTextLarge';
 import {useSettings} from '@/hooks/useSettings';
 import {formatDateTime} from '@/models/dateFormats';
 import {getProtectionStatus} from '@/models/protectionStatus';
 import type {Settings} from '@/models/settings';
 import {formatCount} from '@/models/text';
-
-// Larger text needs the icon's width.
-const MAX_FONT_SCALE_WITH_ICON = 1.5;
 
 interface ProtectionStatusCardProps {
   placeCount: number;
@@ -84,17 +81,14 @@ export function ProtectionStatusCard({
   placeCount,
   onPress,
 }: ProtectionStatusCardProps): ReactElement {
-  const {fontScale} = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
   const {icon, ...rowProps} = describeProtection(useSettings(), placeCount);
   return (
     <PressableSurface
       accessibilityHint="Opens Account & Backup"
       onPress={onPress}
       className="rounded-card bg-surfaceMuted p-4">
-      <InfoRow
-        icon={fontScale > MAX_FONT_SCALE_WITH_ICON ? undefined : icon}
-        {...rowProps}
-      />
+      <InfoRow icon={isTextLarge ? undefined : icon} {...rowProps} />
     </PressableSurface>
   );
 }
