@@ -21,6 +21,9 @@ export function GoogleMapConnector(connector: MapConnector): ReactElement {
   const dashLength = calculateDashLength(connector);
   return (
     <Polyline
+      // iOS rebuilds the dashes after each single prop, so a jump of the pin would apply
+      // a short pattern to a long line: millions of dashes. A new key remounts instead.
+      key={Math.floor(Math.log10(dashLength))}
       coordinates={[connector.start, connector.end].map(convertToLatLng)}
       strokeColor={connector.color}
       strokeWidth={STROKE_WIDTH}

@@ -169,4 +169,24 @@ describe('MapCanvas', () => {
       screen.UNSAFE_getByType(Polyline).props.lineDashPattern[0],
     ).toBeGreaterThan(0);
   });
+
+  it.each([
+    ['keeps the line after a short move', 39.1005, true],
+    ['remounts the line after a long move', 41, false],
+  ])('%s of the connector’s end', (_, lat, expectsSameLine) => {
+    const connector = {start: ADDRESS, end: ENTRANCE, color: 'blue'};
+    renderReadyMap({connector});
+    const initialLine = screen.UNSAFE_getByType(Polyline);
+
+    screen.rerender(
+      <nativeMap.MapCanvas
+        {...DEFAULT_PROPS}
+        connector={{...connector, end: {...ENTRANCE, lat}}}
+      />,
+    );
+
+    expect(screen.UNSAFE_getByType(Polyline) === initialLine).toBe(
+      expectsSameLine,
+    );
+  });
 });
