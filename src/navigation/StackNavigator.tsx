@@ -1,4 +1,7 @@
-import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
 import {useReducedMotion} from 'react-native-reanimated';
 
@@ -20,7 +23,7 @@ import {SafetyPrivacyScreen} from '@/screens/SafetyPrivacyScreen/SafetyPrivacySc
 import {SignInScreen} from '@/screens/SignInScreen/SignInScreen';
 import {StatePickerScreen} from '@/screens/StatePickerScreen/StatePickerScreen';
 
-import type {StackRoutes} from './routes';
+import type {StackRoutes, StackScreenProps} from './routes';
 import {StackScreenLayout} from './StackScreenLayout';
 import {TabNavigator} from './TabNavigator';
 
@@ -32,6 +35,16 @@ function renderScreenLayout({
   children: ReactElement;
 }): ReactElement {
   return <StackScreenLayout>{children}</StackScreenLayout>;
+}
+
+/** Above a modal, iOS defaults to a page sheet, whose offset defeats keyboard avoidance. */
+function getSignInOptions({
+  navigation,
+}: StackScreenProps<'SignIn'>): NativeStackNavigationOptions {
+  const isAboveModal = navigation
+    .getState()
+    .routes.some(({name}) => name === 'Contribute');
+  return {presentation: isAboveModal ? 'fullScreenModal' : 'card'};
 }
 
 export function StackNavigator(): ReactElement {
@@ -54,7 +67,11 @@ export function StackNavigator(): ReactElement {
             name="AddPlacePosition"
             component={AddPlacePositionScreen}
           />
-          <Stack.Screen name="SignIn" component={SignInScreen} />
+          <Stack.Screen
+            name="SignIn"
+            component={SignInScreen}
+            options={getSignInOptions}
+          />
           <Stack.Screen
             name="MyContributions"
             component={MyContributionsScreen}
