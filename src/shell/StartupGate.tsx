@@ -1,4 +1,5 @@
 import {useEffect, type ReactElement, type ReactNode} from 'react';
+import {StatusBar} from 'react-native';
 
 import {useAppStartup} from '@/hooks/useAppStartup';
 import {ServiceContextProvider} from '@/hooks/useServiceContext';
@@ -15,7 +16,7 @@ interface StartupGateProps {
 export function StartupGate({
   platformAdapters,
   children,
-}: StartupGateProps): ReactElement | null {
+}: StartupGateProps): ReactElement {
   const startup = useAppStartup(platformAdapters);
 
   useEffect(() => {
@@ -25,7 +26,8 @@ export function StartupGate({
   }, [startup.status, platformAdapters]);
 
   if (startup.status === 'loading') {
-    return null;
+    // The splash screen is dark blue in both themes.
+    return <StatusBar barStyle="light-content" />;
   }
   if (startup.status === 'failed') {
     return (
