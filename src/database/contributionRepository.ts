@@ -36,6 +36,21 @@ export function listUnresolvedContributions(
   );
 }
 
+/** The account's newest accepted or rejected contribution for the address. */
+export async function findLastSettledContributionId(
+  executor: SqlExecutor,
+  uid: string,
+  placeKey: string,
+): Promise<string | null> {
+  const [row] = await executor.execute<{id: string}>(
+    `SELECT id FROM contributions
+     WHERE uid = ? AND placeKey = ? AND state IN ('accepted', 'rejected')
+     ORDER BY rowid DESC LIMIT 1`,
+    [uid, placeKey],
+  );
+  return row?.id ?? null;
+}
+
 export async function upsertContribution(
   executor: SqlExecutor,
   contribution: Contribution,

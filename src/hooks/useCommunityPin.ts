@@ -5,6 +5,7 @@ import {findCachedPin} from '@/database/communityPinCacheRepository';
 import type {CommunityPinCache} from '@/models/communityPin';
 import {refreshCommunityPin} from '@/services/community/communityPinService';
 
+import {useLastSettledContributionId} from './useContributions';
 import {useIsOnline} from './useIsOnline';
 import {useServiceContext} from './useServiceContext';
 import {useSettings} from './useSettings';
@@ -29,6 +30,7 @@ export function useCommunityPin(providerRef: string | null): CommunityPinState {
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const {dataRevision} = useSettings();
+  const contributionIdQuery = useLastSettledContributionId(providerRef);
 
   const cacheQuery = useQuery({
     queryKey: ['communityPinCache', providerRef],
@@ -37,12 +39,13 @@ export function useCommunityPin(providerRef: string | null): CommunityPinState {
       : skipToken,
   });
   const refreshQuery = useQuery({
-    queryKey: getRefreshQueryKey(providerRef),
+    // A response from before a contribution was accepted or rejected is not `current`.
+    queryKey: [...getRefreshQueryKey(providerRef), contributionIdQuery.data],
     // It takes no abort signal, so the pin is cached even if the screen closes.
     queryFn: providerRef
       ? () => refreshCommunityPin(context, providerRef).then(() => null)
       : skipToken,
-    enabled: isOnline,
+    enabled: isOnline && !contributionIdQuery.isPending,
     // The components of one screen share a request; reopening the screen sends another.
     refetchOnMount: false,
     gcTime: 0,

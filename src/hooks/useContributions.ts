@@ -1,6 +1,7 @@
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
 
 import {
+  findLastSettledContributionId,
   listContributions,
   listUnresolvedContributions,
 } from '@/database/contributionRepository';
@@ -28,6 +29,20 @@ export function useUnresolvedContributions(): UseQueryResult<Contribution[]> {
   return useQuery({
     queryKey: ['contributions', uid, 'unresolved'],
     queryFn: () => (uid ? listUnresolvedContributions(database, uid) : []),
+  });
+}
+
+export function useLastSettledContributionId(
+  placeKey: string | null,
+): UseQueryResult<string | null> {
+  const {database} = useServiceContext();
+  const {uid} = useSettings();
+  return useQuery({
+    queryKey: ['contributions', uid, 'lastSettled', placeKey],
+    queryFn: () =>
+      uid && placeKey
+        ? findLastSettledContributionId(database, uid, placeKey)
+        : null,
   });
 }
 
