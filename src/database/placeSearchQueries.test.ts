@@ -26,6 +26,8 @@ it.each([
   '100 Main St TX',
   '100 Main St Columbus Ohio 43',
   'Attn Receiving 100 East Main Street, Suite 4 Columbus, OH 43215',
+  '7-Eleven, 100 E Main St, Columbus, OH 43215, (614) 555-0142',
+  '100 Main St Bldg 2 Apt 4',
   '100 Main St Tex',
   '100 Main St West Virginia',
   '100 Main Stre',

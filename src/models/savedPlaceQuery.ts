@@ -3,8 +3,9 @@ import {uniqBy} from 'es-toolkit';
 import {listSpellings, splitWords} from './addressWords';
 import {formatIndexWord} from './placeIndexText';
 import {
-  removeCountryAndPostcode,
   removeLeadingName,
+  removeNonAddressText,
+  removePostcode,
   removeUnit,
 } from './typedAddress';
 import {getStateName, STATE_CODES} from './usStates';
@@ -43,11 +44,11 @@ function removeOptionalEnding(words: string[]): string[] {
 
 /**
  * The word lists to match against saved places, strictest first: the whole
- * query, then without its state, ZIP and country, then also without its unit
- * and a leading name.
+ * query, then without its state, ZIP, country and phone number, then also
+ * without its unit and a leading name.
  */
 export function listQueryVariants(query: string): string[][] {
-  const localQuery = removeCountryAndPostcode(query);
+  const localQuery = removePostcode(removeNonAddressText(query));
   const variants = [
     splitWords(query),
     removeOptionalEnding(splitWords(localQuery)),

@@ -54,6 +54,32 @@ it.each([
     {addressLine: '9 Broadway', customName: 'Acme, Inc'},
   ],
   ['Acme 9 Depot Rd', {addressLine: '9 Depot Rd', customName: 'Acme'}],
+  ['9 Depot Rd Xenia, OH', {addressLine: '9 Depot Rd', city: 'Xenia'}],
+  [
+    '9 Depot Rd Xenia gate code 4821',
+    {addressLine: '9 Depot Rd', city: 'Xenia'},
+  ],
+  [
+    '53 FM 1960 Rd W Houston TX',
+    {addressLine: '53 FM 1960 Rd W', city: 'Houston'},
+  ],
+  ['28 State Route 45 Rome', {addressLine: '28 State Route 45', city: 'Rome'}],
+  ['350 S 400 E Provo', {addressLine: '350 S 400 E', city: 'Provo'}],
+  [
+    '1 Oak Ct Bldg 2 Apt 4',
+    {addressLine: '1 Oak Ct', unitNumber: 'Bldg 2 Apt 4'},
+  ],
+  ['1 Oak Ct, 2nd Floor', {addressLine: '1 Oak Ct', unitNumber: '2nd Floor'}],
+  ['7-Eleven, 1 Oak Ct', {addressLine: '1 Oak Ct', customName: '7-Eleven'}],
+  [
+    'Acme #2774, 9 Depot Rd, Xenia, OH 45385, (937) 555-0142',
+    {
+      addressLine: '9 Depot Rd',
+      city: 'Xenia',
+      postcode: '45385',
+      customName: 'Acme #2774',
+    },
+  ],
   ['Highway 61 North', {addressLine: 'Highway 61 North'}],
 ])('splits %j into form fields', (query, expected) => {
   expect(parseTypedAddress(query)).toEqual({...EMPTY_FIELDS, ...expected});

@@ -4,30 +4,41 @@ import {addressPartSchema, optionalPlaceNameSchema} from './savedPlace';
 import {getStateName, STATE_CODES} from './usStates';
 
 const STATE_NAMES = STATE_CODES.map(getStateName).join('|');
+const ROUTE_TYPES = 'cr|fm|highway|hwy|route|rte|sr|us';
 const STREET_TYPES =
-  'alley|ave|avenue|blvd|boulevard|cir|circle|court|ct|dr|drive|lane|ln|loop|parkway|pike|pkwy|pl|place|plaza|rd|road|sq|square|st|street|ter|terrace|trail|trl|way';
+  'alley|ave|avenue|blvd|boulevard|cir|circle|court|ct|dr|drive|expy|freeway|fwy|lane|ln|loop|parkway|pike|pkwy|pl|place|plaza|rd|road|sq|square|st|street|ter|terrace|tpke|trail|trl|turnpike|way';
 
+const PHONE_NUMBER = /(?:\+?\b1[ .-])?\(?\b\d{3}[) .-]+\d{3}[.-]\d{4}\b/g;
+const ENTRY_CODE = /\b(?:access|alarm|door|entry|gate) code[ :#*]*\d+/gi;
 const TRAILING_COUNTRY =
   /[\s,]+(?:u\.?s\.?a?\.?|united states(?: of america)?)$/i;
 const TRAILING_POSTCODE = /[\s,]+(\d{5})(?:-?\d{4})?$/;
+const STATE_CODE = `(?:${STATE_CODES.join('|')}|D\\.C)\\.?`;
+const STATE_AFTER_COMMA = new RegExp(`, *${STATE_CODE}$`, 'i');
 // A state name with nothing before it is kept, because it can be a city: Delaware, Ohio.
 const STATE_AFTER_CITY = new RegExp(
-  `(?:^|[\\s,]+)(?:${STATE_CODES.join('|')})\\.?$|[\\s,]+(?:${STATE_NAMES})$`,
+  `(?:^|[\\s,]+)${STATE_CODE}$|[\\s,]+(?:${STATE_NAMES})$`,
   'i',
 );
+// The sign in "Walmart #2774" precedes the house number, and starts no unit.
 const UNIT =
-  /(?:\b(?:apartment|apt|bldg|building|floor|lot|room|rm|ste|suite|unit)\b[\s.#]*|#\s*)(?:[a-z]?-?\d[\w-]*|[a-z]\b)/i;
+  /(?:\b(?:apartment|apt|bldg|building|floor|lot|room|rm|ste|suite|unit)\b[\s.#]*|(?<!^\D+)#\s*)(?:[a-z]?-?\d[\w-]*|[a-z]\b)|\b\d+(?:st|nd|rd|th) (?:floor|fl)\b/gi;
 const DIRECTION = '(?:[ns][ew]?|[ew])\\b\\.?';
-const STREET_TYPE = `(?:${STREET_TYPES})\\b\\.?`;
+const STREET_TYPE = `(?:${STREET_TYPES}|${ROUTE_TYPES})\\b\\.?`;
 // A second "St" starts the city, as in "100 Main St St Louis".
-const STREET_ENDING = `${STREET_TYPE}(?: (?!st\\b)${STREET_TYPE})?(?: \\d+\\b)?(?: ${DIRECTION})?`;
-const STREET_THEN_CITY = new RegExp(
-  `^(\\S+ (?:${DIRECTION} )?.+? ${STREET_ENDING})(.*)$`,
-  'i',
-);
-// Text before a house number and a street: "Acme Supply, 9 Depot Rd".
+const SECOND_STREET_TYPE = `(?: (?!st\\b)${STREET_TYPE})?`;
+const ROUTE = `(?:${ROUTE_TYPES})[ -]\\d\\w*${SECOND_STREET_TYPE}`;
+const GRID_STREET = `\\d+(?= ${DIRECTION})`;
+const NAMED_STREET = `[^,]+? ${STREET_TYPE}${SECOND_STREET_TYPE}(?: \\d+\\b)?`;
+const STREET = `(?:${DIRECTION} )?(?:${ROUTE}|${GRID_STREET}|${NAMED_STREET})(?: ${DIRECTION})?`;
+const NUMBER_AND_STREET = `\\d[^ ,]* ${STREET}`;
+const STREET_THEN_CITY = new RegExp(`^(\\S+ ${STREET})(.*)$`, 'i');
 const LEADING_NAME = new RegExp(
-  `^\\D+?(?:, (?=\\d\\S* [a-z])| (?=\\d[^,]* [^,]+ ${STREET_TYPE}))`,
+  [
+    '^\\D+?, (?=\\d\\S* [a-z])', // Acme Supply, 9 Broadway
+    `^\\D+? (?=${NUMBER_AND_STREET})`, // Acme Supply 9 Depot Rd
+    `^(?!${NUMBER_AND_STREET})[^,]+, (?=${NUMBER_AND_STREET})`, // 7-Eleven, 9 Depot Rd
+  ].join('|'),
   'i',
 );
 
@@ -63,8 +74,20 @@ export function removeUnit(query: string): string {
   return query.replace(UNIT, ',');
 }
 
-export function removeCountryAndPostcode(query: string): string {
-  return query.replace(TRAILING_COUNTRY, '').replace(TRAILING_POSTCODE, '');
+/** Removes phone numbers, entry codes and the country. */
+export function removeNonAddressText(query: string): string {
+  return trimSeparators(
+    query.replace(PHONE_NUMBER, ',').replace(ENTRY_CODE, ','),
+  ).replace(TRAILING_COUNTRY, '');
+}
+
+export function removePostcode(query: string): string {
+  return query.replace(TRAILING_POSTCODE, '');
+}
+
+/** False for "5th Ave" and "Main St 43215", whose digits belong to the street or the ZIP. */
+export function hasHouseNumber(query: string): boolean {
+  return /\d(?!\d|(?:st|nd|rd|th)\b)/i.test(removePostcode(removeUnit(query)));
 }
 
 /**
@@ -72,16 +95,17 @@ export function removeCountryAndPostcode(query: string): string {
  * its state. It works offline, and the user reviews the result.
  */
 export function parseTypedAddress(query: string): TypedAddress {
-  const queryWithoutUnit = trimSeparators(removeUnit(query)).replace(
-    TRAILING_COUNTRY,
-    '',
-  );
+  const addressText = removeNonAddressText(query);
+  const queryWithoutUnit = trimSeparators(removeUnit(addressText));
   const [street = '', ...cityParts] = splitStreetFromCity(
-    removeLeadingName(queryWithoutUnit).replace(TRAILING_POSTCODE, ''),
+    removePostcode(removeLeadingName(queryWithoutUnit)).replace(
+      STATE_AFTER_COMMA,
+      '',
+    ),
   );
   return {
     addressLine: trimSeparators(street),
-    unitNumber: UNIT.exec(query)?.[0] ?? '',
+    unitNumber: addressText.match(UNIT)?.join(' ') ?? '',
     city: trimSeparators(cityParts.join(',')).replace(STATE_AFTER_CITY, ''),
     postcode: TRAILING_POSTCODE.exec(queryWithoutUnit)?.[1] ?? '',
     customName: trimSeparators(LEADING_NAME.exec(queryWithoutUnit)?.[0] ?? ''),
