@@ -4,8 +4,10 @@ from collections.abc import Callable
 from dataclasses import dataclass, field
 
 from addresses.census import MAX_MATCH_COUNT
+from addresses.localities import get_state_localities
 from addresses.matches import AddressMatch
 from addresses.normalization import build_number_key
+from addresses.parsing.postcodes import POSTCODE_LENGTH
 from addresses.parsing.query import ParsedQuery
 from addresses.ranking import select_exact_matches
 from addresses.request_plan import RequestBatch, plan_requests
@@ -53,7 +55,11 @@ def _may_improve_result(batch: RequestBatch, result: GeocodingResult) -> bool:
 
 
 def _is_truncated(response: list[AddressMatch], query: ParsedQuery) -> bool:
-    """The provider orders matches by city, so a list that has passed the typed city is whole."""
+    # A whole city or ZIP has had its own request, which the cap does not affect.
+    is_whole_city = get_state_localities(query.state_code).has_postal_city(query.city)
+    if is_whole_city or len(query.postcode_prefix) == POSTCODE_LENGTH:
+        return False
+    # The provider orders matches by city, so a list that has passed the typed city is whole.
     return len(response) >= MAX_MATCH_COUNT and response[-1].city[: len(query.city)] <= query.city
 
 

@@ -125,6 +125,13 @@ def test_capped_response_is_reported_as_truncated(request_search, provider):
     assert request_search("100 E Main St").json()["isTruncated"] is True
 
 
+@pytest.mark.parametrize("locality", ["Toledo", "43605"])
+def test_query_with_a_whole_city_or_zip_is_not_asked_for_one(request_search, provider, locality):
+    provider.matches_by_address = {"100 E MAIN ST, OH": build_capped_matches("A")}
+
+    assert request_search(f"100 E Main St {locality}").json()["isTruncated"] is False
+
+
 def test_capped_response_that_passes_the_typed_city_is_whole(request_search, provider):
     provider.matches = build_capped_matches("D")
 
