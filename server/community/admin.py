@@ -3,19 +3,40 @@ from django.db.models import QuerySet
 from django.http import HttpRequest
 from django.urls import reverse
 from django.utils.html import format_html
+from django.utils.http import urlencode
 
+from accounts.models import User
 from common.admin import ActionOnlyAdmin
+from community.distance import calculate_distance_meters
 from community.models import CommunityPin, Contribution
 from community.pins import hide_pin, reactivate_pin
+
+MAP_URL = "https://www.google.com/maps/search/"
+
+
+def _render_link(url: str, text: str) -> str:
+    return format_html('<a href="{}">{}</a>', url, text)
+
+
+def _render_account_link(user: User | None) -> str:
+    """Links to the list of users, because an account's own page has no actions."""
+    if user is None:
+        return "Deleted account"
+    url = reverse("admin:accounts_user_changelist", query={"id": user.id})
+    return _render_link(url, user.email)
 
 
 class ContributionInline(admin.TabularInline[Contribution, CommunityPin]):
     model = Contribution
-    fields = readonly_fields = ("kind", "user", "created_at")
+    fields = readonly_fields = ("kind", "render_user_link", "created_at")
     ordering = ("created_at",)
 
     def get_queryset(self, request: HttpRequest) -> QuerySet[Contribution]:
         return super().get_queryset(request).select_related("user")
+
+    @admin.display(description="Account")
+    def render_user_link(self, contribution: Contribution) -> str:
+        return _render_account_link(contribution.user)
 
 
 @admin.register(CommunityPin)
@@ -23,9 +44,10 @@ class CommunityPinAdmin(ActionOnlyAdmin[CommunityPin]):
     list_display = (
         "address",
         "label",
+        "render_map_link",
         "status",
         "confirmations",
-        "get_author_email",
+        "render_author_link",
         "created_at",
         "render_history_link",
     )
@@ -40,9 +62,10 @@ class CommunityPinAdmin(ActionOnlyAdmin[CommunityPin]):
         "label",
         "lat",
         "lon",
+        "render_map_link",
         "status",
         "confirmations",
-        "created_by",
+        "render_author_link",
         "created_at",
         "updated_at",
         "render_history_link",
@@ -51,13 +74,19 @@ class CommunityPinAdmin(ActionOnlyAdmin[CommunityPin]):
     actions = ("hide_selected_pins", "reactivate_selected_pin")
 
     @admin.display(description="Author")
-    def get_author_email(self, pin: CommunityPin) -> str:
-        return pin.created_by.email if pin.created_by else "Deleted account"
+    def render_author_link(self, pin: CommunityPin) -> str:
+        return _render_account_link(pin.created_by)
+
+    @admin.display(description="From address")
+    def render_map_link(self, pin: CommunityPin) -> str:
+        query = urlencode({"api": "1", "query": f"{pin.lat:.6f},{pin.lon:.6f}"})
+        distance_meters = calculate_distance_meters(pin.address, pin)
+        return _render_link(f"{MAP_URL}?{query}", f"{distance_meters:.0f} m")
 
     @admin.display(description="Pin history")
     def render_history_link(self, pin: CommunityPin) -> str:
         url = reverse("admin:community_communitypin_changelist", query={"address": pin.address_id})
-        return format_html('<a href="{}">All pins at this address</a>', url)
+        return _render_link(url, "All pins at this address")
 
     @admin.action(description="Hide selected pins", permissions=["change"])
     def hide_selected_pins(self, request: HttpRequest, pins: QuerySet[CommunityPin]) -> None:

@@ -13,13 +13,17 @@ pytestmark = [pytest.mark.django_db, pytest.mark.usefixtures("admin_site")]
 LIST_URL = "/admin/community/communitypin/"
 
 
+def find_link_url(page, link_text):
+    return html.unescape(re.search(rf'href="([^"]+)">{re.escape(link_text)}<', page).group(1))
+
+
 def test_history_link_lists_every_pin_of_the_address(admin_client, pin):
     CommunityPinFactory(address=pin.address, status=PinStatus.HIDDEN, label="Old dock")
     CommunityPinFactory(label="Another address")
     pin_page = admin_client.get(f"{LIST_URL}{pin.id}/change/").text
-    history_url = re.search(r'href="([^"]+)">All pins at this address', pin_page).group(1)
+    history_url = find_link_url(pin_page, "All pins at this address")
 
-    history = admin_client.get(html.unescape(history_url)).context["cl"].result_list
+    history = admin_client.get(history_url).context["cl"].result_list
 
     assert [listed_pin.label for listed_pin in history] == ["Old dock", "Side door"]
 
@@ -27,7 +31,21 @@ def test_history_link_lists_every_pin_of_the_address(admin_client, pin):
 def test_pin_page_lists_its_contributors(admin_client, user, pin):
     pin.contributions.create(user=user, kind="confirmation")
 
-    assert str(user) in admin_client.get(f"{LIST_URL}{pin.id}/change/").text
+    assert user.email in admin_client.get(f"{LIST_URL}{pin.id}/change/").text
+
+
+def test_author_link_lists_only_that_account(admin_client, pin):
+    author_url = find_link_url(admin_client.get(LIST_URL).text, pin.created_by.email)
+
+    assert list(admin_client.get(author_url).context["cl"].result_list) == [pin.created_by]
+
+
+def test_distance_links_to_the_position_on_a_map(admin_client):
+    CommunityPinFactory(address__lat=40, address__lon=-83, lat=40.001, lon=-83)
+
+    map_url = find_link_url(admin_client.get(LIST_URL).text, "111 m")
+
+    assert map_url.endswith("query=40.001000%2C-83.000000")
 
 
 def test_search_finds_an_anonymized_pin_by_street(admin_client):
