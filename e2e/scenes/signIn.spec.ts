@@ -28,3 +28,12 @@ test('code step', async ({page, server}) => {
   await expect(page.getByText('That code isn’t right')).toBeVisible();
   await captureScene(page, 'sign-in-wrong-code');
 });
+
+test('second code request within a minute', async ({page, server}) => {
+  const email = createUniqueEmail();
+  await page.getByRole('textbox', {name: 'Email'}).fill(email);
+  await server.callApi('POST', '/auth/request', {data: {email}});
+  await pressButton(page, 'Send code');
+  await expect(page.getByText('A code was just requested')).toBeVisible();
+  await captureScene(page, 'sign-in-limited');
+});

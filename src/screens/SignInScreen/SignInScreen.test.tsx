@@ -1,6 +1,7 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {TEST_CREDENTIALS} from '../../../dev/testing/createTestContext';
+import {deferReply} from '../../../dev/testing/deferReply';
 import {
   findButton,
   renderMyContributions,
@@ -31,6 +32,17 @@ it('signs in with a pasted code and returns to the previous screen', async () =>
   expect(await screen.findByText('No contributions yet')).toBeVisible();
 });
 
+it('announces a sign-in that completes after the screen has closed', async () => {
+  const {user, api, codeField} = await renderCodeStep();
+  const request = deferReply(api.onPost('/auth/verify'));
+  fireEvent.changeText(codeField, '407215');
+  await user.press(await findButton('Back'));
+
+  (await request)(200, TEST_CREDENTIALS);
+
+  expect(await screen.findByText('You’re signed in')).toBeOnTheScreen();
+});
+
 it('refuses a malformed email address without a request', async () => {
   const {user, api} = await renderEmailStep('pat@');
 
@@ -55,7 +67,7 @@ it('lets a rate-limited user enter the code that was already sent', async () => 
     .reply(429, {code: 'rate_limited'}, {'retry-after': '42'});
 
   await user.press(await findButton('Send code'));
-  await screen.findByText(/Try again in 1 minute/);
+  await screen.findByText(/A code was just requested.*in 1 minute/);
   await user.press(await findButton('I have a code'));
 
   expect(await screen.findByLabelText('6-digit code')).toBeOnTheScreen();
@@ -65,6 +77,7 @@ it.each([
   [400, 'incorrect_code', /That code isn’t right/],
   [400, 'expired_code', /That code no longer works/],
   [429, 'too_many_attempts', /Too many wrong codes.*in 2 hours/],
+  [429, 'rate_limited', /Too many codes requested.*in 2 hours/],
   [403, 'account_deactivated', /deactivated/],
 ])(
   'explains %i %s and clears the code',

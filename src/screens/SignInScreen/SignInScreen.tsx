@@ -1,9 +1,7 @@
 import {useState, type ReactElement} from 'react';
-import {Keyboard} from 'react-native';
 
 import {ScreenContainer} from '@/components/ScreenContainer';
 import {ScreenHeader} from '@/components/ScreenHeader';
-import {showToast} from '@/components/showToast';
 import {useSettings} from '@/hooks/useSettings';
 import type {StackScreenProps} from '@/navigation/routes';
 
@@ -19,12 +17,6 @@ export function SignInScreen({
     isCodeSent: false,
   });
 
-  function finishSignIn(): void {
-    Keyboard.dismiss();
-    navigation.goBack();
-    showToast('You’re signed in');
-  }
-
   return (
     <ScreenContainer>
       <ScreenHeader title="Sign in" />
@@ -32,7 +24,7 @@ export function SignInScreen({
         <CodeStep
           email={email}
           onChangeEmail={() => setProgress({email, isCodeSent: false})}
-          onSignedIn={finishSignIn}
+          onSignedIn={() => navigation.goBack()}
         />
       ) : (
         <EmailStep

@@ -1,6 +1,7 @@
-import {match} from 'ts-pattern';
+import {match, P} from 'ts-pattern';
 
 import {ApiError} from '@/api/apiError';
+import {CODE_RESEND_DELAY_SECONDS} from '@/models/signIn';
 import {formatCount} from '@/models/text';
 
 function formatRetryTime(retryAfterSeconds: number | null): string {
@@ -34,6 +35,10 @@ export function describeSignInError(error: Error): string {
     .with(
       {code: 'too_many_attempts'},
       () => `Too many wrong codes for this email. Try again ${retryTime}.`,
+    )
+    .with(
+      {status: 429, retryAfterSeconds: P.number.lte(CODE_RESEND_DELAY_SECONDS)},
+      () => `A code was just requested. You can get another ${retryTime}.`,
     )
     .with(
       {status: 429},

@@ -4,7 +4,9 @@ import {ActivityIndicator, View} from 'react-native';
 
 import {ApiError} from '@/api/apiError';
 import {AppText} from '@/components/AppText';
+import {PageHeading} from '@/components/PageHeading';
 import {ScreenScrollView} from '@/components/ScreenScrollView';
+import {showToast} from '@/components/showToast';
 import {StatusBanner} from '@/components/StatusBanner';
 import {TextAction} from '@/components/TextAction';
 import {useScrollIntoView} from '@/hooks/useScrollIntoView';
@@ -42,6 +44,8 @@ export function CodeStep({
   const [code, setCode] = useState('');
   const [requestEpochMs, setRequestEpochMs] = useState(Date.now);
   const verification = useServiceMutation(signIn, {
+    // Unlike `onSignedIn`, this also runs if the screen closed during the request.
+    onSuccess: () => showToast('You’re signed in'),
     onError: error => {
       if (!isRetryable(error)) {
         setCode('');
@@ -75,17 +79,17 @@ export function CodeStep({
     <ScreenScrollView
       {...scrollViewProps}
       contentContainerClassName="gap-4 pt-4">
-      <View className="gap-2 pb-2">
-        <AppText role="heading" variant="display">
-          Check your email
-        </AppText>
-        <AppText color="textSecondary">
-          {`We sent a ${SIGN_IN_CODE_LENGTH}-digit code to `}
-          <AppText className="font-semibold">{email}</AppText>
-          {`. It works for ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes.`}
-        </AppText>
-      </View>
-      <View onLayout={onTargetLayout} className="gap-4 pb-2">
+      <PageHeading
+        title="Check your email"
+        description={
+          <>
+            {`We sent a ${SIGN_IN_CODE_LENGTH}-digit code to `}
+            <AppText className="font-semibold">{email}</AppText>
+            {`.\nIt works for ${SIGN_IN_CODE_LIFETIME_MINUTES} minutes.`}
+          </>
+        }
+      />
+      <View onLayout={onTargetLayout} className="gap-4 py-2">
         <CodeField
           code={code}
           isInvalid={verification.isError && !isRetryable(verification.error)}

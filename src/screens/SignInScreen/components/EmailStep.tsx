@@ -8,6 +8,7 @@ import {ApiError} from '@/api/apiError';
 import {AppText} from '@/components/AppText';
 import {FormTextField} from '@/components/FormTextField';
 import {LabeledButton} from '@/components/LabeledButton';
+import {PageHeading} from '@/components/PageHeading';
 import {ScreenFooter} from '@/components/ScreenFooter';
 import {ScreenScrollView} from '@/components/ScreenScrollView';
 import {StatusBanner} from '@/components/StatusBanner';
@@ -51,15 +52,11 @@ export function EmailStep({
       <ScreenScrollView
         {...scrollViewProps}
         contentContainerClassName="gap-4 pt-4">
-        <View className="gap-2 pb-2">
-          <AppText role="heading" variant="display">
-            What’s your email?
-          </AppText>
-          <AppText color="textSecondary">
-            {`We’ll send you a ${SIGN_IN_CODE_LENGTH}-digit code to sign in. There is no password to remember.`}
-          </AppText>
-        </View>
-        <View onLayout={onTargetLayout} className="gap-4">
+        <PageHeading
+          title="What’s your email?"
+          description={`We’ll send you a ${SIGN_IN_CODE_LENGTH}-digit code to sign in. There is no password to remember.`}
+        />
+        <View onLayout={onTargetLayout} className="gap-4 pt-2">
           <FormTextField
             control={control}
             name="email"
