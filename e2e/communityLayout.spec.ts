@@ -7,11 +7,28 @@ import {SMALL_DISPLAY} from './support/displays';
 import {expect, test} from './support/fixtures';
 import {pressButton} from './support/placeActions';
 import {createUniqueEmail} from './support/serverClient';
+import {buildPlaceAddress} from '../dev/testing/builders';
 import {buildRecentPlaceSeed} from '../dev/testing/communityBuilders';
 
 const KEYBOARD_HEIGHT_DP = 253;
 
 test.use({viewport: SMALL_DISPLAY.viewport});
+
+test('a small phone shows both of a pin’s actions without scrolling', async ({
+  page,
+  phone,
+}) => {
+  await phone.openApp(
+    buildRecentPlaceSeed({
+      ...buildPlaceAddress('Columbus Main Library'),
+      entrance: {},
+    }),
+  );
+
+  await openCommunityLayer(page);
+
+  await expect(page.getByText('Suggest correction')).toBeInViewport({ratio: 1});
+});
 
 test('a small phone shows the whole warning about a sensitive label', async ({
   page,

@@ -76,7 +76,7 @@ export function buildConflictingContribution(
   return buildContribution({
     state: 'rejected',
     targetPinId: 'replaced-pin',
-    error: 'The community pin has changed since you last saw it.',
+    error: 'The pin has changed since you last saw it.',
     errorCode: 'stale_target_pin',
     ...overrides,
   });

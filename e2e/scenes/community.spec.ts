@@ -1,6 +1,7 @@
 import {
   buildCachedPin,
   buildConflictingContribution,
+  buildContribution,
   buildRecentPlaceSeed,
   buildServerPin,
 } from '../../dev/testing/communityBuilders';
@@ -49,6 +50,21 @@ test('cached pin, offline', async ({page, phone}) => {
   await captureScene(page, 'community-needs-connection');
 });
 
+test('confirmed pin that cannot be refreshed', async ({page, phone}) => {
+  await page.route(PINS_URL, route => route.abort());
+  const pin = buildCachedPin();
+  await phone.openApp({
+    ...PLACE_SEED,
+    rowsByTable: {
+      communityPinCache: [pin],
+      pinRoles: [{communityPinId: pin.communityPinId, role: 'confirmer'}],
+    },
+  });
+  await openCommunityLayer(page);
+  await expect(page.getByText('may be outdated')).toBeVisible();
+  await captureScene(page, 'community-failed-cached');
+});
+
 test('no cached pin', async ({page, phone}) => {
   await page.route(PINS_URL, () => {});
   await phone.openApp(PLACE_SEED);
@@ -91,14 +107,25 @@ test('new entrance', async ({page, phone, server}) => {
 });
 
 test('correction', async ({page, phone, server}) => {
-  await page.route('**/api/contributions', route => route.abort());
   await phone.openApp({...PLACE_SEED, account: await server.createAccount()});
   await openCommunityLayer(page);
   await pressButton(page, 'Suggest correction');
   await fillContribution(phone, 'Dock on the alley');
   await captureScene(page, 'community-contribute');
 
-  await pressButton(page, 'Send correction');
+  await pressButton(page, 'Close');
+  await captureScene(page, 'community-contribute-discard');
+});
+
+test('queued correction', async ({page, phone, server}) => {
+  await page.route('**/api/contributions', route => route.abort());
+  const account = await server.createAccount();
+  await phone.openApp({
+    ...PLACE_SEED,
+    account,
+    rowsByTable: {contributions: [buildContribution({uid: account.uid})]},
+  });
+  await openCommunityLayer(page);
   await expect(page.getByText('Pending')).toBeVisible();
   await captureScene(page, 'community-pending');
 });
@@ -113,6 +140,9 @@ test('conflict', async ({page, phone, server}) => {
     },
   });
   await openCommunityLayer(page);
+  await expect(page.getByText('Rejected')).toBeVisible();
+  await captureScene(page, 'community-rejected');
+
   await pressButton(page, 'Review and resend');
   await expect(page.getByText('This is the community pin now')).toBeVisible();
   await captureScene(page, 'community-resend');

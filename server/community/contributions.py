@@ -57,7 +57,7 @@ def _validate_target(request: ContributionRequest, active_pin: CommunityPin | No
     if request.target_pin_id is None:
         message = "Someone has already shared an entrance for this address."
         raise ApiError(409, ErrorCode.PIN_ALREADY_EXISTS, message)
-    message = "The community pin has changed since you last saw it."
+    message = "The pin has changed since you last saw it."
     raise ApiError(409, ErrorCode.STALE_TARGET_PIN, message)
 
 

@@ -12,7 +12,7 @@ const CONSEQUENCES: Record<Contribution['state'], string> = {
   pending_local: 'We’ll stop trying to send it.',
   sent: 'It is being sent right now and may still arrive.',
   accepted: 'It leaves this list only. The community pin stays public.',
-  rejected: 'Its pin and label are removed from this phone.',
+  rejected: 'It was never published, so this is the only copy.',
 };
 
 export interface ContributionSheetProps {

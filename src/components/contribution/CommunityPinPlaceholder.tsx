@@ -22,8 +22,9 @@ export function CommunityPinPlaceholder({
         accessible
         role="progressbar"
         aria-label="Loading community pin"
-        className="-my-3">
+        className="-mt-3">
         <SkeletonRow />
+        <View className="h-12 rounded-control bg-control" />
       </View>
     ))
     .with('failed', () => (

@@ -1,7 +1,7 @@
-import {compact} from 'es-toolkit';
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 
+import {useIsCompactWindow} from '@/hooks/useIsCompactWindow';
 import type {CommunityPinCache} from '@/models/communityPin';
 import type {Coordinates} from '@/models/coordinates';
 import {
@@ -15,7 +15,7 @@ import {AppText} from '../AppText';
 import {LAYER_ICONS} from '../EntrancePin';
 import {IconTile} from '../IconTile';
 
-interface ReferencePoint {
+export interface ReferencePoint {
   name: string;
   coordinates: Coordinates;
 }
@@ -23,7 +23,7 @@ interface ReferencePoint {
 interface CommunityPinSummaryProps {
   pin: CommunityPinCache;
   /** The point from which the pin's distance is measured. */
-  referencePoint: ReferencePoint | null;
+  referencePoint: ReferencePoint;
   /** Further lines of text. */
   children?: ReactNode;
 }
@@ -42,13 +42,14 @@ export function CommunityPinSummary({
   referencePoint,
   children,
 }: CommunityPinSummaryProps): ReactElement {
-  const facts = compact([
+  const isCompact = useIsCompactWindow();
+  const facts = [
     formatCount(pin.confirmations, 'confirmation'),
-    referencePoint && formatDistanceFrom(referencePoint, pin),
-  ]);
+    formatDistanceFrom(referencePoint, pin),
+  ];
   return (
     <View className="flex-row items-center gap-3">
-      <IconTile icon={LAYER_ICONS.community} tone="community" />
+      {!isCompact && <IconTile icon={LAYER_ICONS.community} tone="community" />}
       <View className="flex-1">
         <AppText variant="headline">
           {pin.label ?? 'Community entrance'}

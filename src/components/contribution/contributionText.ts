@@ -68,11 +68,7 @@ export function describeContributionStatus(
 export function describeSubmissionResult(contribution: Contribution): string {
   return match(contribution)
     .with({state: 'accepted'}, ({kind}) => ACCEPTANCE_MESSAGES[kind])
-    .when(
-      hasConflict,
-      () =>
-        'The community pin has changed. Review and resend yours under Community.',
-    )
+    .when(hasConflict, () => 'The pin has changed. Review and resend yours.')
     .with(
       {state: 'rejected'},
       ({error}) => `Not accepted. ${error ?? DEFAULT_REJECTION_REASON}`,

@@ -9,6 +9,7 @@ import {emitAppState} from '../../../dev/testing/emitAppState';
 import {
   findButton,
   renderCommunityLayer,
+  renderCommunityPlace,
 } from '../../../dev/testing/renderCommunityLayer';
 
 async function renderSheet({hasPin = true} = {}) {
@@ -172,14 +173,46 @@ it('keeps the form through a sign-in after the session expires', async () => {
   expect(JSON.parse(api.history.post.at(-1)?.data).label).toBe('West lobby');
 });
 
-it('says where to resend a correction that conflicts', async () => {
+it('says that a conflicting correction needs a review', async () => {
   const {user, api, movePinNorth} = await renderSheet();
   api.onPost('/contributions').reply(409, {code: 'stale_target_pin'});
   await movePinNorth(20);
 
   await user.press(await findButton('Send correction'));
 
+  expect(await screen.findByText(/Review and resend yours/)).toBeOnTheScreen();
+});
+
+it('does not claim that the address has no pin when the read after sharing fails', async () => {
+  const {user, api, movePinNorth} = await renderSheet({hasPin: false});
+  await movePinNorth(20);
+  api.onGet('/pins').networkError();
+
+  await user.press(await findButton('Share entrance'));
+
   expect(
-    await screen.findByText(/resend yours under Community/),
-  ).toBeOnTheScreen();
+    await screen.findByText(/Could not load the community pin/),
+  ).toBeVisible();
+});
+
+it('waits for the current pin before choosing between a new entrance and a correction', async () => {
+  const {user, api} = await renderCommunityPlace({prepare: undefined});
+  await user.press(await findButton('More actions'));
+  await user.press(await findButton('Contribute'));
+  const retryButton = await findButton('Retry');
+  api.onGet('/pins').reply(200, {pin: buildServerPin()});
+
+  await user.press(retryButton);
+
+  expect(await findButton('Send correction')).toBeOnTheScreen();
+});
+
+it('returns to the Community layer when opened from the menu', async () => {
+  const {user} = await renderCommunityPlace();
+  await user.press(await findButton('More actions'));
+  await user.press(await findButton('Contribute'));
+
+  await user.press(await findButton('Close'));
+
+  expect(await screen.findByRole('tab', {name: 'Community'})).toBeSelected();
 });

@@ -16,7 +16,7 @@ import {ContributeForm} from './components/ContributeForm';
 
 export function ContributeScreen({
   route,
-}: StackScreenProps<'Contribute'>): ReactElement {
+}: StackScreenProps<'Contribute'>): ReactElement | null {
   const {address} = route.params;
   const contributionAddress = getContributionAddress(address);
   invariant(
@@ -31,18 +31,18 @@ export function ContributeScreen({
 
   // Fixed once known, so that a refresh cannot retarget the form to an unseen pin.
   const [targetPin, setTargetPin] = useState<CommunityPinCache | null>();
-  if (targetPin === undefined && (pin || status !== 'loading')) {
-    setTargetPin(pin);
-  }
-
-  if (targetPin === undefined) {
+  if (targetPin === undefined && !pin && status !== 'current') {
     return (
       <SheetScreen title="Contribute" subtitle={subtitle}>
         <ScreenScrollView contentContainerClassName="py-6">
-          <CommunityPinPlaceholder status="loading" onRetry={refresh} />
+          <CommunityPinPlaceholder status={status} onRetry={refresh} />
         </ScreenScrollView>
       </SheetScreen>
     );
+  }
+  if (targetPin === undefined) {
+    setTargetPin(pin);
+    return null;
   }
   return (
     <SheetScreen

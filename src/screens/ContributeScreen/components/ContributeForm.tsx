@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import {clamp} from 'es-toolkit';
 import type {ReactElement} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import {useKeyboardState} from 'react-native-keyboard-controller';
 
 import {FieldError} from '@/components/FieldError';
@@ -21,24 +20,16 @@ import {MAX_PIN_LABEL_LENGTH} from '@/models/personalEntrance';
 import {containsSensitiveText} from '@/models/sensitiveText';
 
 import {useContributeForm, type ContributeTarget} from '../useContributeForm';
+import {useIsHeightLimited} from '../useIsHeightLimited';
 import {PrivacyBanner} from './PrivacyBanner';
 import {StartFromEntranceButton} from './StartFromEntranceButton';
 
-// The sheet without its map, at the default font scale.
-const FORM_HEIGHT_DP = 340;
-const MIN_MAP_HEIGHT_DP = {largeText: 150, regular: 200};
+// In a lower map, the controls would cover the pin.
+const MIN_MAP_HEIGHT_DP = 180;
 
 interface ContributeFormProps extends ContributeTarget {
   /** Only the position: the private label and the note never reach this form. */
   entranceCoordinates: Coordinates | null;
-}
-
-function useMinMapHeight(isKeyboardVisible: boolean): number {
-  const {height, fontScale} = useWindowDimensions();
-  const {largeText, regular} = MIN_MAP_HEIGHT_DP;
-  return isKeyboardVisible
-    ? 0
-    : clamp(height - FORM_HEIGHT_DP * fontScale, largeText, regular);
 }
 
 export function ContributeForm({
@@ -54,12 +45,13 @@ export function ContributeForm({
   const {scrollViewProps, onTargetLayout} = useScrollIntoView({
     isEnabled: isLabelSensitive || isKeyboardVisible,
   });
-  const minMapHeight = useMinMapHeight(isKeyboardVisible);
+  const minMapHeightDp = isKeyboardVisible ? 0 : MIN_MAP_HEIGHT_DP;
+  const isHeightLimited = useIsHeightLimited(minMapHeightDp);
   return (
     <>
       {/* The map shrinks first, so that the label stays above the keyboard. */}
       <View
-        style={{minHeight: minMapHeight}}
+        style={{minHeight: minMapHeightDp}}
         className="mx-gutter mt-1 h-[300px] shrink-[100]">
         <PinPicker
           picker={picker}
@@ -85,11 +77,17 @@ export function ContributeForm({
             control={form.control}
             name="label"
             label="Public label (optional)"
-            placeholder="Such as “Side door”"
+            isLabelHidden={isHeightLimited}
+            placeholder={
+              isHeightLimited ? 'Public label' : 'Such as “Side door”'
+            }
             maxCharacterCount={MAX_PIN_LABEL_LENGTH}
             enterKeyHint="done"
           />
-          <PrivacyBanner isLabelSensitive={isLabelSensitive} />
+          <PrivacyBanner
+            isLabelSensitive={isLabelSensitive}
+            isCompact={isHeightLimited}
+          />
         </View>
       </ScreenScrollView>
       <ScreenFooter>
@@ -108,6 +106,7 @@ export function ContributeForm({
             <LabeledButton
               label={targetPin ? 'Send correction' : 'Share entrance'}
               isLoading={form.isSending}
+              maxFontSizeMultiplier={1.5}
               onPress={form.submitForm}
             />
           </>
@@ -123,7 +122,7 @@ export function ContributeForm({
       />
       <DiscardChangesGuard
         hasChanges={form.hasUnsentChanges}
-        message="The pin and label you set here have not been sent."
+        message="Your pin and label have not been sent."
       />
     </>
   );

@@ -27,7 +27,7 @@ export function StartFromEntranceButton({
         className="min-h-9 flex-row items-center gap-1.5 rounded-full bg-surfaceRaised px-3">
         <AppIcon icon={LAYER_ICONS.personal} color="personal" size={16} />
         <AppText variant="label" maxFontSizeMultiplier={1.3}>
-          {isCompact ? 'My entrance' : LABEL}
+          {isCompact ? 'Mine' : LABEL}
         </AppText>
       </View>
     </PressableSurface>

@@ -1,20 +1,20 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import MapPinPen from 'lucide-react-native/icons/map-pin-pen';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 
 import {AppText} from '@/components/AppText';
-import {CommunityPinPlaceholder} from '@/components/contribution/CommunityPinPlaceholder';
-import {LAYER_ICONS} from '@/components/EntrancePin';
-import {InfoRow} from '@/components/InfoRow';
-import {LabeledButton} from '@/components/LabeledButton';
+import {StatusBanner} from '@/components/StatusBanner';
 import {useCommunityPin} from '@/hooks/useCommunityPin';
 import type {ContributionAddress} from '@/models/contribution';
 import type {Coordinates} from '@/models/coordinates';
-import type {PlaceAddress} from '@/models/savedPlace';
+import {formatDateTime} from '@/models/dateFormats';
+import {getAddressCoordinates, type PlaceAddress} from '@/models/savedPlace';
 
 import {CommunityPinDetails} from './CommunityPinDetails';
 import {ConfirmPinButton} from './ConfirmPinButton';
+import {PinActionButton} from './PinActionButton';
 import {PinPositionRow} from './PinPositionRow';
 import {UnresolvedContribution} from './UnresolvedContribution';
 import {useContributeAction} from './useContributeAction';
@@ -34,55 +34,50 @@ export function CommunityLayerContent({
   contributionAddress: ContributionAddress;
 }): ReactElement {
   const {placeKey} = contributionAddress;
-  const {pin, status, refresh} = useCommunityPin(placeKey);
+  const pinState = useCommunityPin(placeKey);
+  const {pin, status, refresh} = pinState;
   const {openContribute, checkRequirements, requirementSheet} =
     useContributeAction(address);
+  const referencePoint = entrance
+    ? {name: 'your entrance', coordinates: entrance}
+    : {name: 'the address', coordinates: getAddressCoordinates(address)};
   useLivePinUpdates(placeKey, refresh);
 
   return (
     <View className="gap-3">
-      {pin && (
-        <CommunityPinDetails
-          pin={pin}
-          status={status}
-          entrance={entrance}
-          onRetry={refresh}>
+      <CommunityPinDetails {...pinState} referencePoint={referencePoint} />
+      <UnresolvedContribution placeKey={placeKey} />
+      {pin && status !== 'offline' && (
+        <View className="flex-row flex-wrap gap-2">
           <ConfirmPinButton
             contributionAddress={contributionAddress}
             pin={pin}
             checkRequirements={checkRequirements}
           />
-          <LabeledButton
+          <PinActionButton
             label="Suggest correction"
             icon={MapPinPen}
-            variant="outline"
-            isCompact
             onPress={openContribute}
-            className="max-w-full grow px-3"
           />
-        </CommunityPinDetails>
-      )}
-      {!pin && status !== 'current' && (
-        <CommunityPinPlaceholder status={status} onRetry={refresh} />
+        </View>
       )}
       {!pin && status === 'current' && (
-        <>
-          <InfoRow
-            icon={LAYER_ICONS.community}
-            tone="community"
-            title="No community pin yet"
-            description="Know which door to use? Share it and save the next driver the search."
-          />
-          <LabeledButton
-            label="Share new entrance"
-            icon={MapPinPlus}
-            variant="outline"
-            isCompact
-            onPress={openContribute}
-          />
-        </>
+        <PinActionButton
+          label="Share new entrance"
+          icon={MapPinPlus}
+          onPress={openContribute}
+        />
       )}
-      <UnresolvedContribution placeKey={placeKey} />
+      {pin && (status === 'offline' || status === 'failed') && (
+        <StatusBanner
+          tone="warning"
+          icon={CloudOff}
+          message={`Saved ${formatDateTime(pin.cachedAt)}, may be outdated`}
+          action={
+            status === 'failed' ? {label: 'Retry', onPress: refresh} : undefined
+          }
+        />
+      )}
       {pin && <PinPositionRow address={address} pin={pin} />}
       <AppText variant="caption" color="textSecondary">
         Community pins come from other users. They may be wrong or incomplete

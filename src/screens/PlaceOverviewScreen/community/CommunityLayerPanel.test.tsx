@@ -29,6 +29,14 @@ describe('pin states', () => {
     expect(screen.getByText(/carry no guarantee/)).toBeVisible();
   });
 
+  it('measures from the address when there is no personal entrance', async () => {
+    await renderCommunityLayer(buildRecentPlaceSeed());
+
+    expect(
+      await screen.findByText('7 confirmations · 145 ft from the address'),
+    ).toBeVisible();
+  });
+
   it('shows the cached pin while the request is unanswered', async () => {
     let pinRequest!: ReturnType<typeof deferReply>;
     await renderCommunityLayer({
@@ -111,6 +119,22 @@ describe('actions', () => {
       label,
       targetPinId,
     });
+  });
+
+  it('does not offer to resend against the pin that caused the conflict', async () => {
+    const {user, api} = await renderCommunityLayer();
+    await screen.findByText(/^Fetched at/);
+    api.onPost('/contributions').reply(409, {code: 'stale_target_pin'});
+    api.onGet('/pins').networkError();
+    await user.press(
+      await screen.findByRole('button', {name: 'Confirm', disabled: false}),
+    );
+
+    await user.press(await findButton('Review and resend'));
+
+    expect(
+      await screen.findByText(/Could not load the community pin/),
+    ).toBeOnTheScreen();
   });
 
   it('disables Confirm while a contribution for the address is unresolved', async () => {

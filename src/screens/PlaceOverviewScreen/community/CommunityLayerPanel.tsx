@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 
 import {LAYER_ICONS} from '@/components/EntrancePin';
 import {InfoRow} from '@/components/InfoRow';
+import {useIsCompactWindow} from '@/hooks/useIsCompactWindow';
 import {getContributionAddress} from '@/models/contribution';
 
 import {
@@ -14,6 +15,7 @@ import {REQUIREMENT_TEXTS} from './RequirementSheet';
 export function CommunityLayerPanel(
   layerProps: CommunityLayerProps,
 ): ReactElement {
+  const isCompact = useIsCompactWindow();
   const contributionAddress = getContributionAddress(layerProps.address);
   return contributionAddress ? (
     <CommunityLayerContent
@@ -22,7 +24,7 @@ export function CommunityLayerPanel(
     />
   ) : (
     <InfoRow
-      icon={LAYER_ICONS.community}
+      icon={isCompact ? undefined : LAYER_ICONS.community}
       tone="neutral"
       {...REQUIREMENT_TEXTS.providerAddress}
     />

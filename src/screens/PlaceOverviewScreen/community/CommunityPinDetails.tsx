@@ -1,23 +1,20 @@
 import dayjs from 'dayjs';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import type {ReactElement, ReactNode} from 'react';
-import {View} from 'react-native';
+import type {ReactElement} from 'react';
 
 import {AppText} from '@/components/AppText';
-import {CommunityPinSummary} from '@/components/contribution/CommunityPinSummary';
-import {StatusBanner} from '@/components/StatusBanner';
+import {CommunityPinPlaceholder} from '@/components/contribution/CommunityPinPlaceholder';
+import {
+  CommunityPinSummary,
+  type ReferencePoint,
+} from '@/components/contribution/CommunityPinSummary';
+import {LAYER_ICONS} from '@/components/EntrancePin';
+import {InfoRow} from '@/components/InfoRow';
 import type {CommunityPinState} from '@/hooks/useCommunityPin';
-import type {CommunityPinCache} from '@/models/communityPin';
-import type {Coordinates} from '@/models/coordinates';
+import {useIsCompactWindow} from '@/hooks/useIsCompactWindow';
 import {formatDateTime, formatTime} from '@/models/dateFormats';
 
-interface CommunityPinDetailsProps {
-  pin: CommunityPinCache;
-  status: CommunityPinState['status'];
-  entrance: Coordinates | null;
-  onRetry: () => void;
-  /** The pin's online actions. */
-  children: ReactNode;
+interface CommunityPinDetailsProps extends CommunityPinState {
+  referencePoint: ReferencePoint;
 }
 
 function formatFetchTime(cachedAt: string): string {
@@ -26,46 +23,36 @@ function formatFetchTime(cachedAt: string): string {
     : `Fetched ${formatDateTime(cachedAt)}`;
 }
 
+/** The pin, or the reason that there is none to show. */
 export function CommunityPinDetails({
   pin,
   status,
-  entrance,
-  onRetry,
-  children,
+  refresh,
+  referencePoint,
 }: CommunityPinDetailsProps): ReactElement {
-  const isOutdated = status === 'offline' || status === 'failed';
-  const savedTimeText = `Saved ${formatDateTime(pin.cachedAt)}`;
-  const refreshTexts = {
-    current: formatFetchTime(pin.cachedAt),
-    loading: savedTimeText,
-    failed: 'Could not refresh',
-  };
-  return (
-    <>
-      <CommunityPinSummary
-        pin={pin}
-        referencePoint={
-          entrance && {name: 'your entrance', coordinates: entrance}
-        }>
+  const isCompact = useIsCompactWindow();
+  if (pin) {
+    return (
+      <CommunityPinSummary pin={pin} referencePoint={referencePoint}>
         {status !== 'offline' && (
           <AppText variant="caption" color="textSecondary">
-            {refreshTexts[status]}
+            {status === 'failed'
+              ? 'Could not refresh'
+              : formatFetchTime(pin.cachedAt)}
           </AppText>
         )}
       </CommunityPinSummary>
-      {status !== 'offline' && (
-        <View className="flex-row flex-wrap gap-2">{children}</View>
-      )}
-      {isOutdated && (
-        <StatusBanner
-          tone="warning"
-          icon={CloudOff}
-          message={`${savedTimeText}, may be outdated`}
-          action={
-            status === 'failed' ? {label: 'Retry', onPress: onRetry} : undefined
-          }
-        />
-      )}
-    </>
+    );
+  }
+  if (status !== 'current') {
+    return <CommunityPinPlaceholder status={status} onRetry={refresh} />;
+  }
+  return (
+    <InfoRow
+      icon={isCompact ? undefined : LAYER_ICONS.community}
+      tone="community"
+      title="No community pin yet"
+      description="Know which door to use? Share it with the next driver."
+    />
   );
 }

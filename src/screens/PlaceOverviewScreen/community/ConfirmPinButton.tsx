@@ -2,7 +2,6 @@ import Check from 'lucide-react-native/icons/check';
 import type {ReactElement} from 'react';
 
 import {useSubmitContribution} from '@/components/contribution/useSubmitContribution';
-import {LabeledButton} from '@/components/LabeledButton';
 import {showSaveErrorToast} from '@/components/showToast';
 import {usePinRole, useUnresolvedContributions} from '@/hooks/useContributions';
 import type {CommunityPinCache} from '@/models/communityPin';
@@ -10,7 +9,8 @@ import {
   createContributionDraft,
   type ContributionAddress,
 } from '@/models/contribution';
-import {mergeClassNames} from '@/theme/mergeClassNames';
+
+import {PinActionButton} from './PinActionButton';
 
 const ROLE_LABELS = {author: 'Your pin', confirmer: 'Confirmed'};
 
@@ -39,19 +39,16 @@ export function ConfirmPinButton({
   }
 
   return (
-    <LabeledButton
+    <PinActionButton
       label={role ? ROLE_LABELS[role] : 'Confirm'}
       icon={Check}
-      variant="outline"
-      isCompact
       isDisabled={role !== null || !isAddressResolved}
       isLoading={submission.isPending}
       onPress={confirmPin}
       // With a role, the label is a status and must stay legible.
-      className={mergeClassNames(
-        'max-w-full grow px-3',
-        role && 'border-successTint bg-successTint opacity-100',
-      )}
+      className={
+        role ? 'border-successTint bg-successTint opacity-100' : undefined
+      }
     />
   );
 }

@@ -10,7 +10,7 @@ export const REQUIREMENT_TEXTS = {
   account: {
     title: 'Sign in to contribute',
     description:
-      'Sharing or confirming an entrance needs an account. It takes only an email address, which other users never see.',
+      'To share or confirm an entrance, sign in with your email. Other users never see it.',
   },
   connection: {
     title: 'Contributing needs a connection',
