@@ -112,3 +112,22 @@ for (const mapMode of ['working', 'no-key']) {
     await captureScene(page, `search-add-map-${mapMode}-no-position`);
   });
 }
+
+test('add a place offline at an imprecise location', async ({page, phone}) => {
+  await phone.openApp({
+    settings: OHIO,
+    switches: {isOffline: true, mapMode: 'no-key', locationMode: 'imprecise'},
+  });
+  await captureQuery(page, '', 'back online', 'offline-first-use');
+  await page
+    .getByLabel('Search an address')
+    .fill('Acme, 12500 Old Springfield Pike, Suite 210, Xenia, OH 45385');
+  await page.getByRole('button', {name: /^Add it myself/}).click();
+  await page.getByRole('button', {name: 'Next: set its position'}).click();
+  await page.getByRole('button', {name: 'Use my location'}).click();
+  await page.getByText('Location may be').waitFor();
+  await captureScene(page, 'search-add-location-imprecise');
+  await page.getByRole('button', {name: 'Use anyway'}).click();
+  await page.getByText('Position set').waitFor();
+  await captureScene(page, 'search-add-location-set');
+});

@@ -2,6 +2,8 @@ import {countCharacters, sanitizeText} from './text';
 
 const MIN_QUERY_LENGTH = 3;
 export const MAX_QUERY_LENGTH = 200;
+// No-break spaces keep it on one line.
+export const EXAMPLE_QUERY = '100\u00a0Main\u00a0St';
 
 export type QueryProblem =
   'empty' | 'needsHouseNumber' | 'needsStreet' | 'tooLong';

@@ -23,7 +23,9 @@ export function AddressSearchScreen(): ReactElement {
   const openStatePicker = (): void => navigation.navigate('StatePicker');
 
   return (
-    <TabScreenContainer className="bg-header">
+    <TabScreenContainer>
+      {/* Only the top half, because the iOS keyboard is translucent. */}
+      <View className="absolute inset-x-0 top-0 h-1/2 bg-header" />
       <LightStatusBar />
       <TabScreenTitle
         title="Search"

@@ -6,6 +6,7 @@ import {useProviderMatches} from '@/hooks/useAddressSearch';
 import {useIsOnline} from '@/hooks/useIsOnline';
 import {findQueryProblem, type QueryProblem} from '@/models/addressQuery';
 import {splitWords} from '@/models/addressWords';
+import {hasHouseNumber} from '@/models/typedAddress';
 import type {StateCode} from '@/models/usStates';
 
 const DEBOUNCE_MS = 300;
@@ -41,12 +42,13 @@ function getResponseStatus(
   if (isSlow) {
     return 'loading';
   }
-  if (response) {
-    return response.isQueryIncomplete ? 'needsStreet' : 'noMatch';
+  const isIncomplete =
+    response?.isQueryIncomplete ??
+    splitWords(query).length < WHOLE_STREET_WORD_COUNT;
+  if (isIncomplete) {
+    return hasHouseNumber(query) ? 'needsStreet' : 'needsHouseNumber';
   }
-  return splitWords(query).length < WHOLE_STREET_WORD_COUNT
-    ? 'needsStreet'
-    : 'loading';
+  return response ? 'noMatch' : 'loading';
 }
 
 /** Debounces the normalized `query` and reduces the request to one status. */

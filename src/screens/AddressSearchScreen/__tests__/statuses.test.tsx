@@ -17,6 +17,7 @@ it.each([
   ['Keep typing the street name', {results: [], isQueryIncomplete: true}],
   ['No match in Ohio', {results: []}],
   ['Add it myself', {results: []}],
+  ['Add it myself', {results: [], isQueryIncomplete: true}],
 ])('shows %j for its response', async (expectedText, overrides) => {
   await renderSearch({response: buildResponse(overrides)});
 
@@ -35,6 +36,26 @@ it.each([
   await typeQuery('100 Main St');
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+it.each(['5th Ave', 'Main St 43215', 'Main St Apt 4'])(
+  'asks for the house number that %j lacks',
+  async query => {
+    const response = buildResponse({results: [], isQueryIncomplete: true});
+    await renderSearch({response});
+
+    await typeQuery(query);
+
+    expect(await screen.findByText('Add a house number')).toBeOnTheScreen();
+  },
+);
+
+it('does not promise to search a name after reconnection', async () => {
+  await renderSearch({isOnline: false});
+
+  await typeQuery('Jane Doe');
+
+  expect(screen.getByText('Add a house number')).toBeOnTheScreen();
 });
 
 it('matches a saved place from the first character while offline', async () => {

@@ -5,6 +5,7 @@ import {BuildingIllustration} from '@/components/BuildingIllustration';
 import {EmptyState} from '@/components/EmptyState';
 import {LabeledButton} from '@/components/LabeledButton';
 import {ScreenScrollView} from '@/components/ScreenScrollView';
+import {useIsCompactWindow} from '@/hooks/useIsCompactWindow';
 
 import {ConnectionBanner} from './ConnectionBanner';
 
@@ -17,12 +18,15 @@ export function NoStatePanel({
   isOffline,
   onChooseState,
 }: NoStatePanelProps): ReactElement {
+  const isCompact = useIsCompactWindow();
   return (
     <ScreenScrollView contentContainerClassName="grow">
       {isOffline && <ConnectionBanner />}
       <View className="grow-[0.6] justify-center">
         <EmptyState
-          illustration={<BuildingIllustration />}
+          illustration={
+            isCompact && isOffline ? null : <BuildingIllustration />
+          }
           title="Where are you working?"
           message="Every search stays inside the state you choose. We remember it for next time.">
           <LabeledButton label="Choose state" onPress={onChooseState} />

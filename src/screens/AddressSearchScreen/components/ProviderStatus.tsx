@@ -13,10 +13,10 @@ import {LabeledButton} from '@/components/LabeledButton';
 import {SectionHeading} from '@/components/SectionHeading';
 import {SkeletonRow} from '@/components/SkeletonRow';
 import {useAnnouncement} from '@/hooks/useAnnouncement';
-import {MAX_QUERY_LENGTH} from '@/models/addressQuery';
+import {EXAMPLE_QUERY, MAX_QUERY_LENGTH} from '@/models/addressQuery';
 import {getStateName, type StateCode} from '@/models/usStates';
 
-import type {ProviderSearch, SearchStatus} from '../useProviderSearch';
+import type {SearchStatus} from '../useProviderSearch';
 
 function describeStatus(
   status: SearchStatus,
@@ -26,14 +26,13 @@ function describeStatus(
     .with('needsHouseNumber', () => ({
       icon: Hash,
       title: 'Add a house number',
-      description:
-        'New addresses need one, like 100 Main St. Names match your saved places only.',
+      description: `New addresses need one, like ${EXAMPLE_QUERY}. Names match your saved places only.`,
     }))
     .with('needsStreet', () => ({
       icon: TextCursorInput,
       title: 'Keep typing the street name',
       description:
-        'Addresses appear once the house number and the whole street name are in.',
+        'Addresses appear once the whole name is in. If it already is, add a city or ZIP.',
     }))
     .with('tooLong', () => ({
       icon: TextCursorInput,
@@ -74,13 +73,15 @@ function describeStatus(
 
 interface ProviderStatusProps {
   stateCode: StateCode;
-  search: ProviderSearch;
+  status: SearchStatus;
+  onRetry: () => void;
 }
 
 /** Stands in for the provider's results while there are none, and says why. */
 export function ProviderStatus({
   stateCode,
-  search: {status, retry},
+  status,
+  onRetry,
 }: ProviderStatusProps): ReactElement {
   const stateName = getStateName(stateCode);
   const explanation = describeStatus(status, stateName);
@@ -92,7 +93,7 @@ export function ProviderStatus({
         <View className="gap-4 pb-1 pt-3">
           <InfoRow {...explanation} />
           {(status === 'unreachable' || status === 'rateLimited') && (
-            <LabeledButton label="Retry" icon={RotateCw} onPress={retry} />
+            <LabeledButton label="Retry" icon={RotateCw} onPress={onRetry} />
           )}
         </View>
       ) : (

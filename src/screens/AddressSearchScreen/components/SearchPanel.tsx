@@ -4,6 +4,7 @@ import {View, type ScrollView} from 'react-native';
 import {ScreenScrollView} from '@/components/ScreenScrollView';
 import {ReadErrorBanner} from '@/components/StorageErrorBanner';
 import {useSavedPlaceMatches} from '@/hooks/useAddressSearch';
+import {findQueryProblem} from '@/models/addressQuery';
 import type {StateCode} from '@/models/usStates';
 
 import {AddPlaceCard} from './AddPlaceCard';
@@ -19,7 +20,6 @@ const PAGE_SIZE = 12;
 const COLLAPSED_MATCH_COUNT = 3;
 const STATUSES_WITHOUT_ADD_PLACE: SearchStatus[] = [
   'empty',
-  'needsStreet',
   'tooLong',
   'loading',
 ];
@@ -85,7 +85,13 @@ export function SearchPanel({
       {search.response?.results.length ? (
         <ProviderResults stateCode={stateCode} response={search.response} />
       ) : (
-        query !== '' && <ProviderStatus stateCode={stateCode} search={search} />
+        query !== '' && (
+          <ProviderStatus
+            stateCode={stateCode}
+            status={findQueryProblem(query) ?? search.status}
+            onRetry={search.retry}
+          />
+        )
       )}
       {!STATUSES_WITHOUT_ADD_PLACE.includes(search.status) && (
         <AddPlaceCard stateCode={stateCode} query={query} />

@@ -9,6 +9,8 @@ import {useIsCompactWindow} from '@/hooks/useIsCompactWindow';
 import {getStateName, type StateCode} from '@/models/usStates';
 import {mergeClassNames} from '@/theme/mergeClassNames';
 
+const MAX_COMPACT_NAME_LENGTH = 14;
+
 interface StateButtonProps {
   stateCode: StateCode | null;
   onPress: () => void;
@@ -20,6 +22,8 @@ export function StateButton({
 }: StateButtonProps): ReactElement {
   const isCompact = useIsCompactWindow();
   const stateName = stateCode && getStateName(stateCode);
+  const isNameTooLong =
+    isCompact && (stateName ?? '').length > MAX_COMPACT_NAME_LENGTH;
   const color = stateName ? 'onFill' : 'primary';
   return (
     <PressableSurface
@@ -34,7 +38,7 @@ export function StateButton({
         color={color}
         maxFontSizeMultiplier={1.3}
         className="shrink font-semibold">
-        {stateName ?? 'Choose state'}
+        {isNameTooLong ? stateCode : (stateName ?? 'Choose state')}
       </AppText>
       <AppIcon icon={ChevronDown} color={color} size={18} />
     </PressableSurface>
