@@ -66,6 +66,9 @@ test('safety and privacy', async ({page, phone}) => {
   await openSettingsRow(page, 'Safety and privacy');
   await captureScene(page, 'settings-privacy');
 
+  await page.getByText('Encrypted export').scrollIntoViewIfNeeded();
+  await captureScene(page, 'settings-privacy-middle');
+
   await page.getByText('When the app has an error').scrollIntoViewIfNeeded();
   await captureScene(page, 'settings-privacy-end');
 });

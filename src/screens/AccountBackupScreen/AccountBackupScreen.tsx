@@ -7,6 +7,7 @@ import {showToast} from '@/components/showToast';
 import {useServiceMutation} from '@/hooks/useServiceMutation';
 import {useSettings} from '@/hooks/useSettings';
 import {deleteAccount} from '@/services/account/accountService';
+import {SignedOutError} from '@/services/account/session';
 
 import {AccountSection} from './components/AccountSection';
 import {BackupSection} from './components/BackupSection';
@@ -22,7 +23,9 @@ export function AccountBackupScreen(): ReactElement {
     <ScreenContainer>
       <ScreenHeader title="Account & Backup" />
       {uid === null ? (
-        <SignedOutContent isDeletionUnconfirmed={deleteMutation.isError} />
+        <SignedOutContent
+          isDeletionUnconfirmed={deleteMutation.error instanceof SignedOutError}
+        />
       ) : (
         <ScreenScrollView contentContainerClassName="pt-2">
           <BackupSection />

@@ -4,7 +4,7 @@ import {useState, type ReactElement} from 'react';
 import {FAILURE_MESSAGES} from '@/components/backup/backupMessages';
 import {ScreenContainer} from '@/components/ScreenContainer';
 import {ScreenHeader} from '@/components/ScreenHeader';
-import {StatusBanner} from '@/components/StatusBanner';
+import {showToast} from '@/components/showToast';
 import {useServiceMutation} from '@/hooks/useServiceMutation';
 import type {PickedFile} from '@/platform/files';
 import {getFailureReason} from '@/services/backup/failureReason';
@@ -23,22 +23,17 @@ export function ImportScreen(): ReactElement {
   const [file, setFile] = useState<PickedFile | null>(null);
   const {mutate, error, isPending} = useServiceMutation(pickImportFile, {
     onSuccess: pickedFile => setFile(pickedFile ?? file),
+    // Beside the previous file, a banner would seem to describe that one.
+    onError: pickError => file && showToast(describePickError(pickError)),
   });
-  const pickErrorBanner = error && (
-    <StatusBanner tone="danger" message={describePickError(error)} />
-  );
   return (
     <ScreenContainer>
       <ScreenHeader title="Import" />
       {file ? (
-        <KeyEntryStep
-          file={file}
-          pickErrorBanner={pickErrorBanner}
-          onPickFile={isPending ? noop : mutate}
-        />
+        <KeyEntryStep file={file} onPickFile={isPending ? noop : mutate} />
       ) : (
         <FileSelectionStep
-          pickErrorBanner={pickErrorBanner}
+          errorMessage={error && describePickError(error)}
           isPicking={isPending}
           onPickFile={mutate}
         />

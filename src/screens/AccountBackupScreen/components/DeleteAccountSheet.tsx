@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 
 import {StatusBanner} from '@/components/StatusBanner';
 import {ConfirmationSheet} from '@/modals/ConfirmationSheet';
+import {SignedOutError} from '@/services/account/session';
 
 interface DeleteAccountSheetProps {
   isOpen: boolean;
@@ -15,6 +16,8 @@ export function DeleteAccountSheet({
   deleteMutation,
   onClose,
 }: DeleteAccountSheetProps): ReactElement {
+  const {error} = deleteMutation;
+
   function cancelDeletion(): void {
     deleteMutation.reset();
     onClose();
@@ -30,7 +33,7 @@ export function DeleteAccountSheet({
       isConfirming={deleteMutation.isPending}
       onCancel={cancelDeletion}
       onConfirm={deleteMutation.mutate}>
-      {deleteMutation.isError && (
+      {error && !(error instanceof SignedOutError) && (
         <StatusBanner
           tone="danger"
           message="Could not confirm the deletion. Check your connection and try again."

@@ -24,7 +24,7 @@ export function ExportSteps({
             status={deliveryStatus}
             onStatusChange={setDeliveryStatus}
           />
-          <DoubleTapBlocker />
+          <DoubleTapBlocker key={deliveryStatus} />
         </>
       ) : (
         <RecoveryKeyStep

@@ -3,6 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Download from 'lucide-react-native/icons/download';
 import Share from 'lucide-react-native/icons/share';
 import type {ComponentProps, ReactElement} from 'react';
+import {View} from 'react-native';
 
 import {FileCard} from '@/components/backup/FileCard';
 import {LabeledButton} from '@/components/LabeledButton';
@@ -18,6 +19,7 @@ import {
   recordExport,
   type PreparedExport,
 } from '@/services/backup/exportService';
+import {mergeClassNames} from '@/theme/mergeClassNames';
 
 export type DeliveryStatus = 'unsaved' | 'shared' | 'saved';
 
@@ -97,19 +99,25 @@ export function FileDeliveryStep({
           details={`${formatCount(placeCount, 'place')} · ${formatFileSize(sizeBytes)} · Encrypted`}
         />
       </ScreenScrollView>
-      <ScreenFooter className={isDelivered ? 'flex-row flex-wrap' : undefined}>
-        {DELIVERY_OPTIONS.map(({method, variant, ...buttonProps}) => (
-          <LabeledButton
-            key={method}
-            variant={isDelivered ? 'secondary' : variant}
-            isCompact={isDelivered}
-            isLoading={isPending && variables.method === method}
-            isDisabled={isPending && variables.method !== method}
-            onPress={() => mutate({preparedExport, method})}
-            className="min-w-[47%] grow px-2"
-            {...buttonProps}
-          />
-        ))}
+      <ScreenFooter>
+        <View
+          className={mergeClassNames(
+            'gap-2.5',
+            isDelivered && 'flex-row flex-wrap',
+          )}>
+          {DELIVERY_OPTIONS.map(({method, variant, ...buttonProps}) => (
+            <LabeledButton
+              key={method}
+              variant={isDelivered ? 'secondary' : variant}
+              isCompact={isDelivered}
+              isLoading={isPending && variables.method === method}
+              isDisabled={isPending && variables.method !== method}
+              onPress={() => mutate({preparedExport, method})}
+              className="min-w-[47%] grow px-2"
+              {...buttonProps}
+            />
+          ))}
+        </View>
         {status === 'shared' && (
           <LabeledButton
             label="Yes, it arrived"
@@ -119,15 +127,10 @@ export function FileDeliveryStep({
                 onSuccess: () => navigation.goBack(),
               })
             }
-            className="w-full"
           />
         )}
         {status === 'saved' && (
-          <LabeledButton
-            label="Done"
-            onPress={navigation.goBack}
-            className="w-full"
-          />
+          <LabeledButton label="Done" onPress={navigation.goBack} />
         )}
       </ScreenFooter>
     </>

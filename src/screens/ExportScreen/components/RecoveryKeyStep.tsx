@@ -21,18 +21,6 @@ const KEY_GROUP_STYLE: TextStyle = {
   letterSpacing: 2,
 };
 
-const FIRST_KEY_HEADING = {
-  title: 'Save your recovery key',
-  description:
-    'It is shown only once. Without it nobody can open your export, not even us.',
-};
-
-const LATER_KEY_HEADING = {
-  title: 'Save this new key',
-  description:
-    'It is shown only once. Your earlier key does not open this export.',
-};
-
 interface RecoveryKeyStepProps {
   recoveryKey: string;
   onConfirm: () => void;
@@ -57,7 +45,8 @@ export function RecoveryKeyStep({
       <ScreenScrollView contentContainerClassName="gap-5 pt-3">
         <PageHeading
           stepLabel="Step 1 of 2"
-          {...(lastExport ? LATER_KEY_HEADING : FIRST_KEY_HEADING)}
+          title={lastExport ? 'Save this new key' : 'Save your recovery key'}
+          description="Each export has its own key, shown only once. Without it nobody can open the file, not even us."
         />
         <View className="gap-4 rounded-card bg-surfaceMuted p-4">
           <View className="flex-row flex-wrap justify-center">

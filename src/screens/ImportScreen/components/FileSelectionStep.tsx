@@ -8,23 +8,27 @@ import {LabeledButton} from '@/components/LabeledButton';
 import {PageHeading} from '@/components/PageHeading';
 import {ScreenFooter} from '@/components/ScreenFooter';
 import {ScreenScrollView} from '@/components/ScreenScrollView';
+import {StatusBanner} from '@/components/StatusBanner';
 import {RECOVERY_KEY_LENGTH} from '@/models/recoveryKey';
 
 interface FileSelectionStepProps {
-  pickErrorBanner: ReactElement | null;
+  /** Why the last chosen file cannot be imported. */
+  errorMessage: string | null;
   isPicking: boolean;
   onPickFile: () => void;
 }
 
 export function FileSelectionStep({
-  pickErrorBanner,
+  errorMessage,
   isPicking,
   onPickFile,
 }: FileSelectionStepProps): ReactElement {
   return (
     <>
       <ScreenScrollView contentContainerClassName="gap-5 pt-3">
-        {pickErrorBanner}
+        {errorMessage ? (
+          <StatusBanner tone="danger" message={errorMessage} />
+        ) : null}
         <PageHeading
           title="Choose your export"
           description="Nothing on this phone changes until you confirm. You need two things:"

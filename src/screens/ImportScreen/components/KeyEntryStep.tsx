@@ -31,7 +31,6 @@ const keyFormSchema = z.object({
 
 interface KeyEntryStepProps {
   file: PickedFile;
-  pickErrorBanner: ReactElement | null;
   onPickFile: () => void;
 }
 
@@ -41,7 +40,6 @@ function isDecryptionFailure(error: unknown): boolean {
 
 export function KeyEntryStep({
   file,
-  pickErrorBanner,
   onPickFile,
 }: KeyEntryStepProps): ReactElement {
   const {control, handleSubmit, setError, clearErrors} = useForm({
@@ -75,7 +73,6 @@ export function KeyEntryStep({
       <ScreenScrollView
         contentContainerClassName="gap-4 pt-2"
         {...scrollViewProps}>
-        {pickErrorBanner}
         <FileCard
           name={file.name}
           details={formatFileSize(file.sizeBytes)}
