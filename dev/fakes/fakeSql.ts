@@ -10,6 +10,8 @@ import type {
 
 import {executeSingleStatement, exportDatabaseImage} from './sqlJsDatabase';
 
+const READ_ONLY_STATEMENT_PATTERN = /^\s*(SELECT|PRAGMA(?! user_version =))\b/i;
+
 export interface FakeSqlOptions {
   /** The content of the SQLite file to start from. */
   image?: Uint8Array;
@@ -107,7 +109,7 @@ export class FakeSql implements SqlAdapter {
         if (this.failingStatementPattern?.test(statement)) {
           throw new Error('database or disk is full');
         }
-        this.hasWritten ||= !/^\s*(SELECT|PRAGMA)\b/i.test(statement);
+        this.hasWritten ||= !READ_ONLY_STATEMENT_PATTERN.test(statement);
         return executeSingleStatement<Row>(database, statement, parameters);
       },
     };

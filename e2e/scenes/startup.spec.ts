@@ -14,6 +14,16 @@ test('database that fails to open', async ({page, phone}) => {
   await captureScene(page, 'startup-database-error');
 });
 
+test('database from a newer version', async ({page, phone}) => {
+  phone.errorMonitor.allowErrorsContaining(CRASH_REPORT_PREFIX);
+  await phone.openApp();
+  await phone.executeSql('PRAGMA user_version = 999');
+  await phone.restartApp();
+  await page.getByText('Update Doormark to continue').waitFor();
+
+  await captureScene(page, 'startup-newer-database');
+});
+
 test.describe('failure while opening a place', () => {
   test.beforeEach(async ({page, phone}) => {
     phone.errorMonitor.allowErrorsContaining(CRASH_REPORT_PREFIX);
