@@ -8,6 +8,8 @@ import {
 } from '../../sampleAddresses';
 import {storedSelectedState} from '../previewState';
 
+const backendName = import.meta.env.VITE_BACKEND_NAME;
+
 export function SampleAddressSection(): ReactElement {
   const stateCode =
     useSyncExternalStore(
@@ -17,7 +19,7 @@ export function SampleAddressSection(): ReactElement {
   return (
     <section>
       <h2>Sample addresses in {stateCode}</h2>
-      {import.meta.env.VITE_BACKEND_NAME === 'census' ? (
+      {backendName === 'census' ? (
         <p>Search uses the real Census Geocoder, so any US address works.</p>
       ) : (
         <p>
@@ -29,7 +31,7 @@ export function SampleAddressSection(): ReactElement {
         {listSampleAddresses(stateCode).map(address => (
           <li key={address.name}>
             <span className="copyable">{formatSearchQuery(address)}</span>
-            {hasSeededPin(address) && (
+            {backendName !== 'fake-api' && hasSeededPin(address) && (
               <span className="pin-badge">community pin</span>
             )}
           </li>
