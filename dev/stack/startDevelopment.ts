@@ -66,6 +66,7 @@ async function startServices(group: ServiceGroup): Promise<void> {
     ? undefined
     : await requireFreePort('ADMIN_PORT', 8001);
 
+  console.log('Starting Doormark…');
   const backend = await startBackend(group, apiPort, adminPort);
   const [viteUrl] = await Promise.all([
     startViteServer(group, backend.name),
