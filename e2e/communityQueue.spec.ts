@@ -65,7 +65,7 @@ test('a request that the server applied before the app was killed is accepted at
   await phone.restartApp();
 
   await openMyContributions(page);
-  await expect(page.getByText('Accepted')).toBeVisible();
+  await expect(page.getByText('Accepted', {exact: true})).toBeVisible();
   const keys = listContributionRequests(phone).map(
     request => request.headers()['idempotency-key'],
   );
@@ -89,7 +89,8 @@ test('a conflicting correction can be resent against the current pin', async ({
   await expect(page.getByRole('dialog').getByText('West lobby')).toBeVisible();
   await pressButton(page, 'Send correction');
 
-  await expect(page.getByRole('dialog')).toBeHidden();
+  // A closing sheet is aria-hidden, but `getByText` still matches its text.
+  await expect(page.getByRole('dialog', {includeHidden: true})).toHaveCount(0);
   await expect(
     page.getByText('Dock on the alley', {exact: true}),
   ).toBeVisible();
