@@ -1,5 +1,6 @@
 import {noop} from 'es-toolkit';
 import type {ReactElement, ReactNode} from 'react';
+import {View} from 'react-native';
 
 import {AppText} from '@/components/AppText';
 import {LabeledButton} from '@/components/LabeledButton';
@@ -45,22 +46,25 @@ export function ConfirmationSheet({
         <AppText color="textSecondary">{message}</AppText>
         {children}
       </ScreenScrollView>
-      {/* A label too wide for half of the row moves its button to its own row. */}
-      <ScreenFooter className="flex-row flex-wrap">
-        <LabeledButton
-          label={cancelLabel}
-          variant="secondary"
-          isDisabled={isConfirming}
-          onPress={onCancel}
-          className="min-w-[47%] max-w-full grow"
-        />
-        <LabeledButton
-          label={confirmLabel}
-          variant={isDestructive ? 'danger' : 'primary'}
-          isLoading={isConfirming}
-          onPress={onConfirm}
-          className="min-w-[47%] max-w-full grow"
-        />
+      <ScreenFooter>
+        {/* A label wider than half of the row stacks the buttons. The row has no
+      padding, which Yoga would include in the percentages. */}
+        <View className="flex-row flex-wrap gap-2.5">
+          <LabeledButton
+            label={cancelLabel}
+            variant="secondary"
+            isDisabled={isConfirming}
+            onPress={onCancel}
+            className="min-w-[47%] max-w-full grow"
+          />
+          <LabeledButton
+            label={confirmLabel}
+            variant={isDestructive ? 'danger' : 'primary'}
+            isLoading={isConfirming}
+            onPress={onConfirm}
+            className="min-w-[47%] max-w-full grow"
+          />
+        </View>
       </ScreenFooter>
     </ModalSheet>
   );
