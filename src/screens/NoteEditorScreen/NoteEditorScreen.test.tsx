@@ -88,11 +88,11 @@ it('keeps the text when saving fails', async () => {
   expect(getNoteField()).toHaveDisplayValue('Knock');
 });
 
-it('removes the note when it is saved empty', async () => {
+it('offers to remove the note once its text is cleared', async () => {
   await renderEditor();
   fireEvent.changeText(getNoteField(), ' ');
 
-  await pressButton('Save note');
+  await pressButton('Remove note');
 
   expect(await screen.findByText('Add a private note')).toBeOnTheScreen();
 });

@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import FilePen from 'lucide-react-native/icons/file-pen';
 import Lock from 'lucide-react-native/icons/lock';
 import {useEffect, useState, type ReactElement} from 'react';
 import {View} from 'react-native';
@@ -13,7 +12,6 @@ import {ScreenContainer} from '@/components/ScreenContainer';
 import {ScreenFooter} from '@/components/ScreenFooter';
 import {ScreenHeader} from '@/components/ScreenHeader';
 import {ScreenScrollView} from '@/components/ScreenScrollView';
-import {StatusBanner} from '@/components/StatusBanner';
 import {useIsCompactWindow} from '@/hooks/useIsCompactWindow';
 import {DiscardChangesGuard} from '@/modals/DiscardChangesGuard';
 import {getDefaultPlaceName} from '@/models/addressFormats';
@@ -54,6 +52,8 @@ export function NoteEditor({
     }
   }, [form.isSaved, navigation]);
 
+  const isEmpty = form.text.trim() === '';
+  const isRemoval = isEmpty && savedText !== '';
   const counter = (
     <CharacterCounter text={form.text} maxCharacterCount={MAX_NOTE_LENGTH} />
   );
@@ -83,15 +83,11 @@ export function NoteEditor({
       </View>
       <ScreenScrollView
         className="grow-0"
-        contentContainerClassName="gap-2 pb-0.5 pt-1">
-        {form.text === recoveredDraft?.text && (
-          <StatusBanner
-            tone="personal"
-            icon={FilePen}
-            message="Draft recovered. Not saved yet."
-          />
-        )}
-        <NoteNotice form={form} />
+        contentContainerClassName="pb-0.5 pt-1">
+        <NoteNotice
+          form={form}
+          isDraftRecovered={form.text === recoveredDraft?.text}
+        />
       </ScreenScrollView>
       <ScreenFooter>
         {!isCompact && (
@@ -104,9 +100,10 @@ export function NoteEditor({
           </View>
         )}
         <LabeledButton
-          label="Save note"
+          label={isRemoval ? 'Remove note' : 'Save note'}
+          variant={isRemoval ? 'danger' : 'primary'}
           isLoading={form.isSaving}
-          isDisabled={savedText === '' && form.text.trim() === ''}
+          isDisabled={isEmpty && !isRemoval}
           onPress={form.submitNote}
         />
       </ScreenFooter>

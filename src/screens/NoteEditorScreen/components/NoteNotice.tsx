@@ -1,17 +1,29 @@
+import FilePen from 'lucide-react-native/icons/file-pen';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import type {ReactElement} from 'react';
 
 import {StatusBanner} from '@/components/StatusBanner';
 import {SaveErrorBanner} from '@/components/StorageErrorBanner';
+import {useIsCompactWindow} from '@/hooks/useIsCompactWindow';
 import {containsSensitiveText} from '@/models/sensitiveText';
 
 import type {NoteForm} from '../useNoteForm';
 
+interface NoteNoticeProps {
+  form: NoteForm;
+  isDraftRecovered: boolean;
+}
+
 /** Shows only the most urgent notice, because the keyboard leaves room for one. */
-export function NoteNotice({form}: {form: NoteForm}): ReactElement | null {
+export function NoteNotice({
+  form,
+  isDraftRecovered,
+}: NoteNoticeProps): ReactElement | null {
+  const isCompact = useIsCompactWindow();
   if (form.errorMessage) {
     return (
       <StatusBanner
+        isCompact={isCompact}
         tone="danger"
         message={`This note is too long to save. ${form.errorMessage}`}
       />
@@ -20,11 +32,22 @@ export function NoteNotice({form}: {form: NoteForm}): ReactElement | null {
   if (form.hasSaveFailed) {
     return <SaveErrorBanner />;
   }
-  return containsSensitiveText(form.text) ? (
+  if (containsSensitiveText(form.text)) {
+    return (
+      <StatusBanner
+        isCompact={isCompact}
+        tone="warning"
+        icon={ShieldAlert}
+        message="This looks like a code or password. Don’t keep door codes, passwords or alarm details in notes."
+      />
+    );
+  }
+  return isDraftRecovered ? (
     <StatusBanner
-      tone="warning"
-      icon={ShieldAlert}
-      message="This looks like a code or password. Don’t keep door codes, passwords or alarm details in notes."
+      isCompact={isCompact}
+      tone="personal"
+      icon={FilePen}
+      message="Draft recovered. Not saved yet."
     />
   ) : null;
 }

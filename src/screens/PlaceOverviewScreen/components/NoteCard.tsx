@@ -10,6 +10,7 @@ import {AppText} from '@/components/AppText';
 import {InlineTag} from '@/components/InlineTag';
 import {ListRow} from '@/components/ListRow';
 import {TextAction} from '@/components/TextAction';
+import {useIsCompactWindow} from '@/hooks/useIsCompactWindow';
 import {formatDate} from '@/models/dateFormats';
 import type {PrivateNote} from '@/models/privateNote';
 
@@ -35,6 +36,8 @@ export function NoteCard({
   hasDraft,
   onEdit,
 }: NoteCardProps): ReactElement {
+  // In a compact window, the date follows the text, so that the first line shows without scrolling.
+  const isCompact = useIsCompactWindow();
   if (!note) {
     return (
       <ListRow
@@ -44,6 +47,11 @@ export function NoteCard({
       />
     );
   }
+  const editDate = (
+    <AppText variant="caption" color="textSecondary">
+      {`Edited ${formatDate(note.updatedAt)}`}
+    </AppText>
+  );
   return (
     <View className="gap-1.5 rounded-card bg-surfaceMuted px-4 py-3.5">
       <View className="flex-row items-center gap-1.5 pr-14">
@@ -52,12 +60,11 @@ export function NoteCard({
           <AppText variant="label" color="textSecondary">
             Private note
           </AppText>
-          <AppText
-            variant="caption"
-            color="textSecondary">{`Edited ${formatDate(note.updatedAt)}`}</AppText>
+          {!isCompact && editDate}
         </View>
       </View>
       <AppText selectable>{note.text}</AppText>
+      {isCompact && editDate}
       {hasDraft && (
         <InlineTag icon={FilePen} tone="warning" label="Unsaved draft" />
       )}
