@@ -67,6 +67,15 @@ describe('the filter', () => {
     expect(await listNames([place], {filterText})).toEqual([]);
   });
 
+  it.each([
+    ['Đức', 'duc'],
+    ['Søren', 'soren'],
+    ['Łukasz', 'lukasz'],
+    ['Είσοδος', 'εισοδος'],
+  ])('finds the note %j by %j', async (note, filterText) => {
+    expect(await listNames([{note}, {}], {filterText})).toHaveLength(1);
+  });
+
   it('combines with Favorites', async () => {
     const places = [
       {customName: 'Dock A', favorite: true},

@@ -1,6 +1,7 @@
+import {deburr} from 'es-toolkit';
 import {z} from 'zod';
 
-const COMBINING_MARKS = /[\u0300-\u036f]/g;
+const NON_ASCII_TEXT = /[\u0080-\uffff]+/g;
 const APOSTROPHES = /['\u2018\u2019]/g;
 // No `u` flag: Babel's rewrite of it would also match the preceding character.
 const SURROGATES = /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;
@@ -15,7 +16,7 @@ export function foldText(text: string): string {
   return text
     .toLowerCase()
     .normalize('NFD')
-    .replace(COMBINING_MARKS, '')
+    .replace(NON_ASCII_TEXT, deburr)
     .replace(APOSTROPHES, '');
 }
 
