@@ -11,6 +11,13 @@ import {
 } from './support/savedFlows';
 import {buildSamplePlaces} from '../dev/testing/samplePlaces';
 
+/** react-native-web reports this event as an AppState change to active. */
+function resumeApp(page) {
+  return page.evaluate(() =>
+    document.dispatchEvent(new Event('visibilitychange')),
+  );
+}
+
 test('acceptance check 1: a fresh offline installation shows the empty state and asks for no account', async ({
   page,
   phone,
@@ -95,4 +102,19 @@ test('scrolling loads every page, and a filter returns to the top', async ({
   await getFilterField(page).pressSequentially('dock');
 
   await expect(getSavedRow(page, /^Dock 1 /)).toBeInViewport();
+});
+
+test('the visit date is updated when the app resumes on the next day', async ({
+  page,
+  phone,
+}) => {
+  await page.clock.setSystemTime('2027-01-08T17:30:00Z');
+  await phone.openApp({places: [{lastVisitedAt: '2027-01-08T17:00:00.000Z'}]});
+  await openSavedTab(page);
+  await expect(getSavedRow(page)).toContainText('12:00 PM');
+  await page.clock.setSystemTime('2027-01-09T12:00:00Z');
+
+  await resumeApp(page);
+
+  await expect(getSavedRow(page)).toContainText('Yesterday');
 });

@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 
+import {CRASH_REPORT_PREFIX} from '../../dev/preview/previewControls';
 import {buildSamplePlaces} from '../../dev/testing/samplePlaces';
 import {openSettingsRow} from '../support/backupFlows';
 import {captureScene} from '../support/captureScene';
@@ -33,6 +34,10 @@ test('saved: list, sort and no match', async ({page, phone}) => {
   await captureScene(page, 'saved-sort');
 
   await pressButton(page, 'Close');
+  await getFilterField(page).fill('door');
+  await expect(getSavedRow(page)).toHaveCount(2);
+  await captureScene(page, 'saved-filtered');
+
   await getFilterField(page).fill('bakery');
   await expect(page.getByText('No places match')).toBeVisible();
   await captureScene(page, 'saved-no-match');
@@ -50,7 +55,7 @@ test('saved: nearest', async ({page, phone}) => {
 
   await phone.setSwitches({locationMode: 'unavailable'});
   await pressButton(page, 'Retry');
-  await expect(page.getByText('Could not find your location')).toBeVisible();
+  await expect(page.getByText('No location found')).toBeVisible();
   await captureScene(page, 'saved-nearest-unavailable');
 
   await phone.setSwitches({locationMode: 'precise'});
@@ -70,11 +75,13 @@ test('saved: long content, deletion and no favorites', async ({
         unitNumber: 'Suite 1400',
         entrance: {},
         note: 'Ring twice.\n'.repeat(160),
+        lastVisitedAt: dayjs().subtract(2, 'year').toISOString(),
       },
+      {customName: '100 E Main St'},
     ],
   });
   await openSavedTab(page);
-  await dragRowLeft(getSavedRow(page));
+  await dragRowLeft(getSavedRow(page, LONG_NAME));
   await captureScene(page, 'saved-swipe');
 
   await page.mouse.up();
@@ -82,6 +89,8 @@ test('saved: long content, deletion and no favorites', async ({
   await captureScene(page, 'saved-delete');
 
   await pressButton(page, 'Keep');
+  await captureScene(page, 'saved-long-content');
+
   await page.getByRole('checkbox', {name: 'Favorites'}).click();
   await expect(page.getByText('No favorites yet')).toBeVisible();
   await captureScene(page, 'saved-no-favorites');
@@ -100,10 +109,33 @@ test('saved: recently deleted', async ({page, phone}) => {
   await expect(page.getByText('30 days left')).toBeVisible();
   await captureScene(page, 'deleted-list');
 
-  await pressButton(page, 'Erase all');
+  await pressButton(page, 'Erase Northgate Dental');
   await captureScene(page, 'deleted-erase');
+
+  await pressButton(page, 'Keep');
+  await pressButton(page, 'Erase all');
+  await captureScene(page, 'deleted-erase-all');
 
   await pressButton(page, 'Erase');
   await expect(page.getByText('Nothing deleted recently')).toBeVisible();
   await captureScene(page, 'deleted-empty');
+});
+
+test('saved: failed reads', async ({page, phone}) => {
+  await phone.openApp({places: [{}]});
+  await openSavedTab(page);
+  await expect(getSavedRow(page)).toBeVisible();
+  phone.errorMonitor.allowErrorsContaining(CRASH_REPORT_PREFIX);
+  await page.evaluate(() => {
+    window.preview.fakes.sql.failingStatementPattern = /FROM savedPlaces/;
+  });
+
+  await getSavedRow(page).click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScene(page, 'place-read-error');
+
+  await pressButton(page, 'Back');
+  await getFilterField(page).fill('dock');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScene(page, 'saved-read-error');
 });

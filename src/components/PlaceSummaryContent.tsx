@@ -2,18 +2,16 @@ import {compact} from 'es-toolkit';
 import Building2 from 'lucide-react-native/icons/building-2';
 import Star from 'lucide-react-native/icons/star';
 import type {ReactElement} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 
-import {formatShortAddress} from '@/models/addressFormats';
+import {useIsTextLarge} from '@/hooks/useIsTextLarge';
+import {formatPlaceSubtitle} from '@/models/placeSubtitle';
 import type {PlaceSummary} from '@/models/placeViews';
 
 import {AppIcon} from './AppIcon';
 import {AppText} from './AppText';
 import {LAYER_ICONS} from './EntrancePin';
 import {IconTile} from './IconTile';
-
-// Above this scale, one line beside the icon holds too little of a name or an address.
-const MAX_SINGLE_LINE_FONT_SCALE = 1.3;
 
 interface PlaceSummaryContentProps {
   place: PlaceSummary;
@@ -26,9 +24,7 @@ export function PlaceSummaryContent({
   place,
   trailingText,
 }: PlaceSummaryContentProps): ReactElement {
-  const isTextLarge =
-    useWindowDimensions().fontScale > MAX_SINGLE_LINE_FONT_SCALE;
-  const lineCount = isTextLarge ? 2 : 1;
+  const isTextLarge = useIsTextLarge();
   const detailText = compact([place.entranceLabel, place.noteExcerpt])
     .join(' · ')
     .replace(/\s+/g, ' ');
@@ -46,9 +42,10 @@ export function PlaceSummaryContent({
       <View className="flex-1">
         <View className="flex-row items-center gap-3">
           <View className="flex-1 flex-row items-center gap-1.5">
+            {/* The doors of one complex differ only at the end of their names. */}
             <AppText
               variant="headline"
-              numberOfLines={lineCount}
+              numberOfLines={isTextLarge ? 3 : 2}
               className="shrink">
               {place.customName}
             </AppText>
@@ -70,8 +67,8 @@ export function PlaceSummaryContent({
         <AppText
           variant="caption"
           color="textSecondary"
-          numberOfLines={lineCount}>
-          {formatShortAddress(place)}
+          numberOfLines={isTextLarge ? 2 : 1}>
+          {formatPlaceSubtitle({...place, postcode: null}, place.customName)}
         </AppText>
         {detailText ? (
           <AppText variant="caption" numberOfLines={1} className="pt-1">

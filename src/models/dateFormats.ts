@@ -4,9 +4,9 @@ function countDaysSince(timestamp: string): number {
   return dayjs().startOf('day').diff(dayjs(timestamp).startOf('day'), 'day');
 }
 
-/** "8:12 AM" */
+/** "8:12 AM", with a no-break space. */
 export function formatTime(timestamp: string): string {
-  return dayjs(timestamp).format('h:mm A');
+  return dayjs(timestamp).format('h:mm\u00a0A');
 }
 
 /** "Jan 6", or "Dec 18, 2026" in another year. */
@@ -26,7 +26,7 @@ export function formatRelativeDateTime(timestamp: string): string {
   return `${dayName ?? formatDate(timestamp)}, ${formatTime(timestamp)}`;
 }
 
-/** For list rows: "8:12 AM", "Yesterday", "Tue" or "Jan 2". */
+/** For list rows: "8:12 AM", "Yesterday", "Tue", "Jan 2" or, after a year, "Jan 2026". */
 export function formatCompactDate(timestamp: string): string {
   const dayCount = countDaysSince(timestamp);
   if (dayCount === 0) {
@@ -35,7 +35,8 @@ export function formatCompactDate(timestamp: string): string {
   if (dayCount === 1) {
     return 'Yesterday';
   }
-  return dayCount > 1 && dayCount < 7
-    ? dayjs(timestamp).format('ddd')
-    : formatDate(timestamp);
+  if (dayCount > 1 && dayCount < 7) {
+    return dayjs(timestamp).format('ddd');
+  }
+  return dayjs(timestamp).format(dayCount < 365 ? 'MMM D' : 'MMM YYYY');
 }

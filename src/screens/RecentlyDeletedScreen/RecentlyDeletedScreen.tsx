@@ -25,7 +25,7 @@ import {
   type EraseTarget,
 } from './components/ErasePlacesSheet';
 
-const RETENTION_MESSAGE = `A place you delete stays here for ${DELETED_PLACE_RETENTION_DAYS} days with its entrance pin and note. Then it is erased.`;
+const RETENTION_MESSAGE = `Deleted places stay here for ${DELETED_PLACE_RETENTION_DAYS} days with their pins and notes, then are erased.`;
 
 export function RecentlyDeletedScreen(): ReactElement {
   const {places, hasReadFailed, loadNextPage, retryRead} = useDeletedPlaces();

@@ -60,6 +60,15 @@ it('shows the address, the entrance label and one line of the note', async () =>
   );
 });
 
+it('does not repeat the street of a place that is named after it', async () => {
+  await renderApp({places: [{customName: '100 E Main St'}]});
+  await openSavedTab();
+
+  expect(await screen.findByRole('button', {name: /Main/})).toHaveTextContent(
+    /^100 E Main St\s*Columbus, OH$/,
+  );
+});
+
 it('filters the rows and counts the matches', async () => {
   await renderSaved();
 
@@ -118,7 +127,7 @@ it('updates the distances on return to the foreground', async () => {
 
 it.each([
   ['denied', /Location access is off/],
-  ['unavailable', /Could not find your location/],
+  ['unavailable', /No location found/],
 ] as const)(
   'explains a position that is %s, and retries on request',
   async (mode, message) => {

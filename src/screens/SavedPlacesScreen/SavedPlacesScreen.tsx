@@ -62,8 +62,9 @@ export function SavedPlacesScreen(): ReactElement {
             <AppText
               variant="caption"
               color="textSecondary"
+              maxFontSizeMultiplier={1.3}
               className="shrink text-right">
-              {isFiltered && `${formatMatchCount(list)} of `}
+              {isFiltered && list.places && `${formatMatchCount(list)} of `}
               {formatCount(placeCount, 'place')}
             </AppText>
           )

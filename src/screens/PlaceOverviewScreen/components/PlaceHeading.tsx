@@ -8,11 +8,7 @@ import {AppText} from '@/components/AppText';
 import {IconButton} from '@/components/IconButton';
 import {ApproximateLocationTag, InlineTag} from '@/components/InlineTag';
 import {useIsCompactWindow} from '@/hooks/useIsCompactWindow';
-import {
-  formatFullAddress,
-  formatLocality,
-  formatStreetLine,
-} from '@/models/addressFormats';
+import {formatPlaceSubtitle} from '@/models/placeSubtitle';
 import type {PlaceAddress} from '@/models/savedPlace';
 import {countCharacters} from '@/models/text';
 
@@ -65,9 +61,7 @@ export function PlaceHeading({
           />
         </View>
         <AppText variant="caption" color="textSecondary" style={styles.address}>
-          {name === formatStreetLine(address)
-            ? formatLocality(address)
-            : formatFullAddress(address)}
+          {formatPlaceSubtitle(address, name)}
         </AppText>
       </View>
       {isUserAdded && <InlineTag icon={UserPen} label="Added by you" />}

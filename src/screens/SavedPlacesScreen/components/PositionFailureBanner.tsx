@@ -5,9 +5,15 @@ import {StatusBanner} from '@/components/StatusBanner';
 
 import type {PositionFailure} from '../useNearestOrigin';
 
-const FAILURE_MESSAGES: Record<PositionFailure, string> = {
-  denied: 'Location access is off. Allow it in phone settings.',
-  unavailable: 'Could not find your location. Check that it is turned on.',
+const FAILURE_TEXTS = {
+  denied: {
+    title: 'Location access is off',
+    advice: 'Allow it in phone settings.',
+  },
+  unavailable: {
+    title: 'No location found',
+    advice: 'Check that it is turned on.',
+  },
 };
 
 interface PositionFailureBannerProps {
@@ -19,11 +25,13 @@ export function PositionFailureBanner({
   failure,
   onRetry,
 }: PositionFailureBannerProps): ReactElement {
+  const {title, advice} = FAILURE_TEXTS[failure];
   return (
     <StatusBanner
       tone="warning"
       icon={LocateOff}
-      message={`${FAILURE_MESSAGES[failure]} Sorted by last visited for now.`}
+      title={title}
+      message={`${advice} Sorted by last visited for now.`}
       action={{label: 'Retry', onPress: onRetry}}
       className="mx-gutter mb-1 mt-2"
     />

@@ -11,6 +11,7 @@ import {Keyboard} from 'react-native';
 
 import {FlashListCell} from '@/components/FlashListCell';
 import {useOpenPlace} from '@/hooks/useOpenPlace';
+import {useRerenderOnNewDay} from '@/hooks/useRerenderOnNewDay';
 import {DeletePlaceSheet} from '@/modals/DeletePlaceSheet';
 import type {Coordinates} from '@/models/coordinates';
 import {formatCompactDate} from '@/models/dateFormats';
@@ -60,10 +61,14 @@ export function SavedPlaceList({
     setIsSheetOpen(true);
   }, []);
 
+  // Each position differs a little from the last, which alone must not scroll the list.
+  const nearestPlaceId = origin && places[0]?.id;
+
+  useRerenderOnNewDay();
   useScrollToTop(listRef);
   useEffect(() => {
     listRef.current?.scrollToTop();
-  }, [filterText, isFavoritesOnly, sortOrder, origin]);
+  }, [filterText, isFavoritesOnly, sortOrder, nearestPlaceId]);
 
   return (
     <>
