@@ -47,9 +47,9 @@ class CommunityPinAdmin(ActionOnlyAdmin[CommunityPin]):
         "render_map_link",
         "status",
         "confirmations",
+        "render_history_link",
         "render_author_link",
         "created_at",
-        "render_history_link",
     )
     list_filter = ("status",)
     list_select_related = ("address", "created_by")
