@@ -89,7 +89,7 @@ export function CodeStep({
           </>
         }
       />
-      <View onLayout={onTargetLayout} className="gap-4 py-2">
+      <View onLayout={onTargetLayout} className="mt-2 gap-4 pb-2">
         <CodeField
           code={code}
           isInvalid={verification.isError && !isRetryable(verification.error)}

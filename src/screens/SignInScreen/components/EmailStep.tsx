@@ -56,7 +56,7 @@ export function EmailStep({
           title="What’s your email?"
           description={`We’ll send you a ${SIGN_IN_CODE_LENGTH}-digit code to sign in. There is no password to remember.`}
         />
-        <View onLayout={onTargetLayout} className="gap-4 pt-2">
+        <View onLayout={onTargetLayout} className="mt-2 gap-4">
           <FormTextField
             control={control}
             name="email"
