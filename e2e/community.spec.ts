@@ -140,7 +140,7 @@ test('acceptance check 6: three saved places open in airplane mode', async ({
     await page.getByRole('tab', {name: 'Community'}).click();
     await expect(page.getByText(pinLabel)).toBeVisible();
     await expect(
-      page.getByText(/^Saved .+ [AP]M, may be outdated$/),
+      page.getByText(/^Saved .+\s[AP]M, may be outdated$/),
     ).toBeVisible();
     await pressButton(page, 'Back');
   }
