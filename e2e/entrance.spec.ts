@@ -136,9 +136,7 @@ for (const mapMode of ['no-key', 'never-loads'] as const) {
     phone,
   }) => {
     await openEditor(phone, {mapMode});
-    await expect(
-      page.getByText('Map unavailable. Use the arrows'),
-    ).toBeVisible();
+    await expect(page.getByText('Map unavailable. Use arrows')).toBeVisible();
 
     await pressButton(page, 'I’m at the door');
     await expect(

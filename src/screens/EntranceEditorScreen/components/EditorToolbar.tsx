@@ -23,7 +23,7 @@ export function EditorToolbar({
 }): ReactElement {
   const navigation = useNavigation();
   const hint = match(picker.display)
-    .with({isFallback: true}, () => 'Map unavailable. Use the arrows')
+    .with({isFallback: true}, () => 'Map unavailable. Use arrows')
     .with({isDiagramVisible: true}, () => 'Use the arrows to move the pin')
     .otherwise(() => 'Drag to put the pin on the door');
   return (
