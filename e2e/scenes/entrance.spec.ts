@@ -32,6 +32,16 @@ test('editor with the diagram', async ({page}) => {
   await captureScene(page, 'entrance-diagram-location-found');
 });
 
+test('satellite view and a label that is too long', async ({page}) => {
+  await pressButton(page, 'Show satellite view');
+  await captureScene(page, 'entrance-satellite');
+
+  await page
+    .getByRole('textbox', {name: 'Entrance label'})
+    .fill('Second loading dock behind the parking garage, by the north ramp');
+  await captureScene(page, 'entrance-label-error');
+});
+
 test('confirmations', async ({page, phone}) => {
   await pressButton(page, 'Remove my entrance');
   await captureScene(page, 'entrance-remove');

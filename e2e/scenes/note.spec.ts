@@ -23,6 +23,15 @@ test('note: typing', async ({page, phone}) => {
   await expect(page.getByText('This looks like a code')).toBeVisible();
   await captureScene(page, 'note-warning');
 
+  await expect
+    .poll(() => phone.executeSql('SELECT text FROM noteDrafts'))
+    .toEqual([{text: expect.stringContaining('4821')}]);
+  await phone.restartApp();
+  await openSavedTab(page);
+  await openPlace(page);
+  await captureScene(page, 'note-first-draft-hint');
+
+  await pressButton(page, /^Finish your note/);
   await phone.setSwitches({databaseMode: 'writes-fail'});
   await pressButton(page, 'Save note');
   await expect(page.getByText('Could not save')).toBeVisible();
@@ -53,4 +62,7 @@ test('note: recovered draft', async ({page, phone}) => {
   await pressButton(page, 'Edit note');
   await expect(page.getByText('Draft recovered')).toBeVisible();
   await captureScene(page, 'note-draft');
+
+  await getNoteField(page).clear();
+  await captureScene(page, 'note-remove');
 });

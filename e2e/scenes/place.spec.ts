@@ -14,6 +14,9 @@ test('unsaved result', async ({page, phone}) => {
   await openPlace(page, '100 Joe Nuxhall Way');
 
   await captureScene(page, 'place-unsaved');
+
+  await pressButton(page, 'Set my entrance');
+  await captureScene(page, 'entrance-new');
 });
 
 test('saved place and its sheets', async ({page, phone}) => {
@@ -36,7 +39,10 @@ test('saved place and its sheets', async ({page, phone}) => {
   await pressButton(page, 'Rename');
   await captureScene(page, 'place-rename');
 
-  await page.getByRole('textbox', {name: 'Name'}).fill('Riverside');
+  await page.getByRole('textbox', {name: 'Name'}).clear();
+  await pressButton(page, 'Save name');
+  await captureScene(page, 'place-rename-error');
+
   await pressButton(page, 'Close');
   await captureScene(page, 'place-rename-discard');
 
@@ -65,6 +71,9 @@ test('offline', async ({page, phone}) => {
   await openPlace(page);
 
   await captureScene(page, 'place-diagram');
+
+  await pressButton(page, /^Copy coordinates/);
+  await captureScene(page, 'place-copied');
 });
 
 test('user-added place with another door and no map', async ({page, phone}) => {
@@ -81,6 +90,9 @@ test('user-added place with another door and no map', async ({page, phone}) => {
 
   await page.getByRole('button', {name: 'Pharmacy'}).scrollIntoViewIfNeeded();
   await captureScene(page, 'place-other-doors');
+
+  await pressButton(page, 'Move my entrance');
+  await captureScene(page, 'entrance-no-map');
 });
 
 test('long content', async ({page, phone}) => {
