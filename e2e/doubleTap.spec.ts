@@ -1,3 +1,4 @@
+import {openSettingsRow} from './support/backupFlows';
 import {expect, test} from './support/fixtures';
 import {openPlace, pressButton} from './support/placeActions';
 
@@ -78,4 +79,15 @@ test('a double tap on Save place does not ask to unsave it', async ({page}) => {
   await doubleTapButton(page, 'Save place');
 
   await expect(page.getByRole('button', {name: 'Unsave place'})).toBeVisible();
+});
+
+test('a double tap on I saved it does not share the export', async ({page}) => {
+  await pressButton(page, 'Back');
+  await openSettingsRow(page, 'Export encrypted file');
+
+  await doubleTapButton(page, 'I saved it');
+
+  await expect(
+    page.getByRole('heading', {name: 'Save the file'}),
+  ).toBeVisible();
 });

@@ -33,3 +33,19 @@ for (const locationMode of ['denied', 'unavailable', 'imprecise']) {
     expect(bannerBox.y + bannerBox.height).toBeLessThanOrEqual(pinBox.y);
   });
 }
+
+test('a failed save leaves Save my entrance above the keyboard', async ({
+  page,
+  phone,
+}) => {
+  await pressButton(page, 'Move my entrance');
+  await page.setViewportSize({width: 320, height: 295});
+  await phone.setSwitches({databaseMode: 'writes-fail'});
+
+  await pressButton(page, 'Save my entrance');
+
+  await expect(page.getByRole('alert')).toBeInViewport();
+  await expect(
+    page.getByRole('button', {name: 'Save my entrance'}),
+  ).toBeInViewport({ratio: 1});
+});

@@ -1,4 +1,5 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {ScrollView} from 'react-native';
 
 import {emitAppState} from '../../../dev/testing/emitAppState';
 import {renderApp} from '../../../dev/testing/renderApp';
@@ -124,6 +125,26 @@ it('updates the distances on return to the foreground', async () => {
 
   expect(await screen.findByText('69 mi')).toBeOnTheScreen();
 });
+
+it.each([
+  [40, '69 mi', false],
+  [41.5, '35 mi', true],
+])(
+  'at latitude %d, scrolls to the top only if the nearest place changed',
+  async (lat, distanceText, isScrollExpected) => {
+    const {fakes} = await renderSaved({settings: {placeSortOrder: 'nearest'}});
+    await expectRows(['Dock 2', 'Dock 10']);
+    const scrollTo = jest.mocked(ScrollView.prototype.scrollTo).mockClear();
+    fakes.location.coordinates = {lat, lon: -83};
+
+    await emitAppState('active');
+
+    await screen.findByText(distanceText);
+    await waitFor(() =>
+      expect(scrollTo.mock.calls.length > 0).toBe(isScrollExpected),
+    );
+  },
+);
 
 it.each([
   ['denied', /Location access is off/],
