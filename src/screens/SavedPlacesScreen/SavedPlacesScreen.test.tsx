@@ -126,25 +126,37 @@ it('updates the distances on return to the foreground', async () => {
   expect(await screen.findByText('69 mi')).toBeOnTheScreen();
 });
 
-it.each([
-  [40, '69 mi', false],
-  [41.5, '35 mi', true],
-])(
-  'at latitude %d, scrolls to the top only if the nearest place changed',
-  async (lat, distanceText, isScrollExpected) => {
-    const {fakes} = await renderSaved({settings: {placeSortOrder: 'nearest'}});
-    await expectRows(['Dock 2', 'Dock 10']);
-    const scrollTo = jest.mocked(ScrollView.prototype.scrollTo).mockClear();
+describe('after a new position', () => {
+  async function movePosition(lat: number) {
+    // The Recent and Nearest orders agree, so the first position does not reorder the rows.
+    const {fakes} = await renderSaved({
+      places: [
+        {customName: 'Dock 10', addressLat: 41},
+        {customName: 'Dock 2', lastVisitedAt: '2026-02-01T00:00:00.000Z'},
+      ],
+      settings: {placeSortOrder: 'nearest'},
+    });
+    await screen.findByText('72 mi');
+    jest.mocked(ScrollView.prototype.scrollTo).mockClear();
     fakes.location.coordinates = {lat, lon: -83};
-
     await emitAppState('active');
+  }
 
-    await screen.findByText(distanceText);
+  it('keeps the scroll offset if the nearest place is the same', async () => {
+    await movePosition(40);
+
+    await screen.findByText('69 mi');
+    expect(ScrollView.prototype.scrollTo).not.toHaveBeenCalled();
+  });
+
+  it('scrolls to the top if the nearest place changed', async () => {
+    await movePosition(41.5);
+
     await waitFor(() =>
-      expect(scrollTo.mock.calls.length > 0).toBe(isScrollExpected),
+      expect(ScrollView.prototype.scrollTo).toHaveBeenCalled(),
     );
-  },
-);
+  });
+});
 
 it.each([
   ['denied', /Location access is off/],
