@@ -21,6 +21,18 @@ export async function upsertNoteDraft(
   await upsertRows(executor, 'noteDrafts', [draft]);
 }
 
+/** Makes the draft under `draftKey`, if there is one, the draft of `placeId`. */
+export async function assignNoteDraft(
+  executor: SqlExecutor,
+  draftKey: string,
+  placeId: string,
+): Promise<void> {
+  await executor.execute(
+    'UPDATE noteDrafts SET draftKey = ?, placeId = ? WHERE draftKey = ?',
+    [placeId, placeId, draftKey],
+  );
+}
+
 export async function deleteNoteDraft(
   executor: SqlExecutor,
   draftKey: string,

@@ -126,6 +126,26 @@ describe('a draft', () => {
     ).toMatchObject({text: 'Ring'});
   });
 
+  it('belongs to the first door that is saved at its address', async () => {
+    const {context} = await createTestContext();
+    await saveNoteDraft(context, {address, text: 'Ring'});
+    await savePlace(context, {address});
+
+    await savePlace(context, {address: reopenedAddress});
+
+    expect(await findPlaceDraft(context.database, reopenedAddress)).toBeNull();
+  });
+
+  it('typed before the place was saved is erased with the place', async () => {
+    const {context} = await createTestContext();
+    await saveNoteDraft(context, {address, text: 'Ring'});
+    await savePlace(context, {address});
+
+    await context.database.execute('DELETE FROM savedPlaces');
+
+    expect(await findPlaceDraft(context.database, reopenedAddress)).toBeNull();
+  });
+
   it('for a new door does not replace the note of a saved door', async () => {
     const {context} = await createTestContext({places: [placeWithNote]});
 

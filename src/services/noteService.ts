@@ -24,8 +24,8 @@ interface NoteInput {
 }
 
 /**
- * The place's own draft. A place without a note also inherits the draft typed
- * for its address before it was saved, however it came to be saved.
+ * The place's own draft, or the draft typed for its address while it was unsaved.
+ * A restored or imported place is offered the latter too, unless it has a note.
  */
 export async function findPlaceDraft(
   executor: SqlExecutor,

@@ -1,3 +1,4 @@
+import {assignNoteDraft} from '@/database/noteDraftRepository';
 import {findPersonalEntrance} from '@/database/personalEntranceRepository';
 import {findPrivateNote} from '@/database/privateNoteRepository';
 import {
@@ -6,6 +7,7 @@ import {
   upsertSavedPlaces,
 } from '@/database/savedPlaceRepository';
 import {getDefaultPlaceName} from '@/models/addressFormats';
+import {createAddressDraftKey} from '@/models/noteDraft';
 import {isPinnedEntrance} from '@/models/personalEntrance';
 import type {PlaceDetails} from '@/models/placeViews';
 import type {PlaceAddress, SavedPlace} from '@/models/savedPlace';
@@ -43,6 +45,9 @@ export async function ensurePlaceSaved(
     ? {...storedPlace, deletedAt: null}
     : createSavedPlace(address);
   await upsertSavedPlaces(transaction, [place]);
+  if (!storedPlace) {
+    await assignNoteDraft(transaction, createAddressDraftKey(place), place.id);
+  }
   return place;
 }
 
