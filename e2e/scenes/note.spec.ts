@@ -33,6 +33,10 @@ test('note: typing', async ({page, phone}) => {
 
   await pressButton(page, /^Finish your note/);
   await phone.setSwitches({databaseMode: 'writes-fail'});
+  await getNoteField(page).fill('Use the alley off 3rd St.');
+  await expect(page.getByText('Could not keep a draft')).toBeVisible();
+  await captureScene(page, 'note-draft-error');
+
   await pressButton(page, 'Save note');
   await expect(page.getByText('Could not save')).toBeVisible();
   await captureScene(page, 'note-save-error');

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 
-import {countCharacters, formatNumber} from '@/models/text';
+import {countCharacters, formatNumber, sanitizeText} from '@/models/text';
 
 import {AppText} from './AppText';
 
@@ -13,7 +13,7 @@ export function CharacterCounter({
   text,
   maxCharacterCount,
 }: CharacterCounterProps): ReactElement {
-  const characterCount = countCharacters(text);
+  const characterCount = countCharacters(sanitizeText(text));
   const isOverLimit = characterCount > maxCharacterCount;
   return (
     <AppText

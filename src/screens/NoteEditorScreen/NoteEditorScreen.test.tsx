@@ -67,6 +67,14 @@ it('keeps a paste that is too long, and refuses to save it', async () => {
   });
 });
 
+it('does not count the trailing space that saving removes', async () => {
+  await renderEditor();
+
+  fireEvent.changeText(getNoteField(), `${'a'.repeat(2000)} `);
+
+  expect(await screen.findByText('2,000 / 2,000')).toBeOnTheScreen();
+});
+
 it('warns only while the text looks sensitive', async () => {
   await renderEditor();
 
@@ -86,6 +94,38 @@ it('keeps the text when saving fails', async () => {
 
   expect(await screen.findByText(/^Could not save/)).toBeOnTheScreen();
   expect(getNoteField()).toHaveDisplayValue('Knock');
+});
+
+it('warns about a code that is typed after a failed save', async () => {
+  const {fakes} = await renderEditor();
+  fakes.sql.failingStatementPattern = /INSERT INTO privateNotes/;
+  fireEvent.changeText(getNoteField(), 'Knock');
+  await pressButton('Save note');
+  await screen.findByText(/^Could not save/);
+
+  fireEvent.changeText(getNoteField(), 'ALARM panel');
+
+  expect(await screen.findByText(/looks like a code/)).toBeOnTheScreen();
+});
+
+it('shows a failed draft write', async () => {
+  const {fakes} = await renderEditor();
+  fakes.sql.failingStatementPattern = /INSERT INTO noteDrafts/;
+
+  fireEvent.changeText(getNoteField(), 'Knock');
+
+  expect(await screen.findByText(/^Could not keep a draft/)).toBeOnTheScreen();
+});
+
+it('shows a failed draft deletion', async () => {
+  const {fakes} = await renderEditor();
+  fireEvent.changeText(getNoteField(), 'Knock');
+  await pressButton('Close');
+  fakes.sql.failingStatementPattern = /DELETE FROM noteDrafts/;
+
+  await pressButton('Discard');
+
+  expect(await screen.findByText(/^Could not discard/)).toBeOnTheScreen();
 });
 
 it('offers to remove the note once its text is cleared', async () => {

@@ -1,7 +1,8 @@
-import {useEffect} from 'react';
+import {useEffect, useState} from 'react';
 import {AppState} from 'react-native';
 import {useThrottledCallback} from 'use-debounce';
 
+import {showToast} from '@/components/showToast';
 import {useServiceMutation} from '@/hooks/useServiceMutation';
 import type {PlaceAddress} from '@/models/savedPlace';
 import {discardNoteDraft, saveNoteDraft} from '@/services/noteService';
@@ -12,15 +13,24 @@ const DRAFT_WRITE_INTERVAL_MS = 400;
 export const NOTE_MUTATION_SCOPE = {id: 'note'};
 
 interface DraftAutosave {
+  hasWriteFailed: boolean;
   scheduleWrite: (text: string) => void;
   flushWrite: () => void;
   discardDraft: () => void;
 }
 
 export function useDraftAutosave(address: PlaceAddress): DraftAutosave {
-  const options = {scope: NOTE_MUTATION_SCOPE};
-  const writeMutation = useServiceMutation(saveNoteDraft, options);
-  const discardMutation = useServiceMutation(discardNoteDraft, options);
+  // The mutation's own `isError` is false during each write, so its notice would flicker.
+  const [hasWriteFailed, setHasWriteFailed] = useState(false);
+  const writeMutation = useServiceMutation(saveNoteDraft, {
+    scope: NOTE_MUTATION_SCOPE,
+    onSuccess: () => setHasWriteFailed(false),
+    onError: () => setHasWriteFailed(true),
+  });
+  const discardMutation = useServiceMutation(discardNoteDraft, {
+    scope: NOTE_MUTATION_SCOPE,
+    onError: () => showToast('Could not discard the draft'),
+  });
   const scheduleWrite = useThrottledCallback(
     (text: string) => writeMutation.mutate({address, text}),
     DRAFT_WRITE_INTERVAL_MS,
@@ -35,6 +45,7 @@ export function useDraftAutosave(address: PlaceAddress): DraftAutosave {
   }, [scheduleWrite]);
 
   return {
+    hasWriteFailed,
     scheduleWrite,
     flushWrite: scheduleWrite.flush,
     discardDraft: () => {

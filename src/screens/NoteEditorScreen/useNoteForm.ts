@@ -26,6 +26,7 @@ export interface NoteForm {
   isSaving: boolean;
   isSaved: boolean;
   hasSaveFailed: boolean;
+  hasDraftWriteFailed: boolean;
   changeText: (text: string) => void;
   submitNote: () => void;
   discardDraft: () => void;
@@ -55,6 +56,9 @@ export function useNoteForm({
       return;
     }
     field.onChange(text);
+    if (saveMutation.isError) {
+      saveMutation.reset();
+    }
     if (sanitizeText(text) === savedText) {
       autosave.discardDraft();
     } else {
@@ -70,6 +74,7 @@ export function useNoteForm({
     isSaving,
     isSaved: saveMutation.isSuccess,
     hasSaveFailed: saveMutation.isError,
+    hasDraftWriteFailed: autosave.hasWriteFailed,
     changeText,
     submitNote: handleSubmit(({text}) => {
       autosave.flushWrite();

@@ -42,6 +42,16 @@ export function NoteNotice({
       />
     );
   }
+  if (form.hasDraftWriteFailed && form.hasChanges) {
+    return (
+      <StatusBanner
+        isCompact={isCompact}
+        tone="warning"
+        icon={FilePen}
+        message="Could not keep a draft. Save your note before you leave the app."
+      />
+    );
+  }
   return isDraftRecovered ? (
     <StatusBanner
       isCompact={isCompact}

@@ -63,11 +63,11 @@ export function NoteCard({
           {!isCompact && editDate}
         </View>
       </View>
-      <AppText selectable>{note.text}</AppText>
-      {isCompact && editDate}
       {hasDraft && (
         <InlineTag icon={FilePen} tone="warning" label="Unsaved draft" />
       )}
+      <AppText selectable>{note.text}</AppText>
+      {isCompact && editDate}
       {/* Last, so that the note does not cover a part of its touch target. */}
       <View className="absolute right-1 top-0 px-3 py-3.5">
         <TextAction
