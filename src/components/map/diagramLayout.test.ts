@@ -33,6 +33,21 @@ it('puts the address label above the marker when the pin is below it', () => {
   expect(layout.addressLabelPoint.y).toBeLessThan(layout.addressPoint.y);
 });
 
+it.each(['east', 'west'] as const)(
+  'puts the distance label left of both markers for a pin 3 m to the %s',
+  direction => {
+    const {addressPoint, pinPoint, distanceLabelPoint} = calculateDiagramLayout(
+      ADDRESS,
+      moveCoordinates(ADDRESS, direction, 3),
+      VIEWPORT,
+    );
+
+    expect(distanceLabelPoint?.x).toBeLessThan(
+      Math.min(addressPoint.x, pinPoint.x),
+    );
+  },
+);
+
 it('omits the distance label for a pin on the address marker', () => {
   expect(
     calculateDiagramLayout(ADDRESS, ADDRESS, VIEWPORT).distanceLabelPoint,

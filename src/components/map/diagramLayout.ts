@@ -6,13 +6,14 @@ import type {Point} from '@/models/mapProjection';
 const MAX_DIAGRAM_ZOOM = 20;
 const ADDRESS_LABEL_OFFSET_DP = 34;
 const DISTANCE_LABEL_OFFSET_DP = {x: 48, y: 20};
-const MIN_LABELED_LENGTH_DP = 56;
+const MIN_LABELED_LENGTH_DP = 8;
+const SHORT_LINE_LENGTH_DP = 56;
 
 interface DiagramLayout {
   addressPoint: Point;
   pinPoint: Point;
   addressLabelPoint: Point;
-  /** Null where the line is too short to have a label beside it. */
+  /** Null where the pin is on the address marker. */
   distanceLabelPoint: Point | null;
 }
 
@@ -22,6 +23,13 @@ function calculateDistanceLabelPoint(start: Point, end: Point): Point | null {
   const length = Math.hypot(span.x, span.y);
   if (length < MIN_LABELED_LENGTH_DP) {
     return null;
+  }
+  if (length < SHORT_LINE_LENGTH_DP) {
+    // The markers would cover that position, so the label is to the left of both.
+    return {
+      x: Math.min(start.x, end.x) - DISTANCE_LABEL_OFFSET_DP.x,
+      y: start.y + span.y / 2,
+    };
   }
   const normalScale = (span.x < 0 ? -1 : 1) / length;
   return {
