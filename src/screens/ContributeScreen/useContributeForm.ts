@@ -44,7 +44,7 @@ interface ContributeFormState {
   hasStorageError: boolean;
   submitForm: () => void;
   confirmDistance: () => void;
-  cancelDistance: () => void;
+  cancelConfirmation: () => void;
 }
 
 export function useContributeForm({
@@ -121,6 +121,6 @@ export function useContributeForm({
         submission.mutate(farDraft);
       }
     },
-    cancelDistance: () => setFarDraft(null),
+    cancelConfirmation: () => setFarDraft(null),
   };
 }

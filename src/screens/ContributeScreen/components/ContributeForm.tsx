@@ -118,7 +118,7 @@ export function ContributeForm({
         address={addressCoordinates}
         confirmLabel="Send anyway"
         onConfirm={form.confirmDistance}
-        onCancel={form.cancelDistance}
+        onCancel={form.cancelConfirmation}
       />
       <DiscardChangesGuard
         hasChanges={form.hasUnsentChanges}
