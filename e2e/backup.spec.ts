@@ -1,5 +1,4 @@
 import {
-  clickButton,
   confirmRestore,
   getVisibleText,
   listServerSnapshots,
@@ -10,6 +9,8 @@ import {
 } from './support/backupFlows';
 import {expect, test} from './support/fixtures';
 import type {Phone} from './support/phone';
+import {pressButton} from './support/placeActions';
+import {openSavedTab} from './support/savedFlows';
 import type {Account} from './support/serverClient';
 import {buildNumberedPlaces} from '../dev/testing/backup/backupBuilders';
 import {buildSamplePlaces} from '../dev/testing/samplePlaces';
@@ -18,20 +19,20 @@ async function openAppAndBackUp(phone: Phone, account: Account) {
   await phone.openApp({account, places: buildSamplePlaces()});
   await openSettingsRow(phone.page, 'Account & Backup');
   await phone.page.getByRole('switch').click();
-  await clickButton(phone.page, 'Turn on and back up');
+  await pressButton(phone.page, 'Turn on and back up');
   await phone.page.getByText('Backup complete').waitFor();
 }
 
 async function renamePlace(phone: Phone, name: string) {
   const {page} = phone;
   await phone.restartApp();
-  await page.getByRole('tab', {name: 'Saved'}).click();
-  await clickButton(page, /^Northgate Dental/);
-  await clickButton(page, 'Rename');
+  await openSavedTab(page);
+  await pressButton(page, /^Northgate Dental/);
+  await pressButton(page, 'Rename');
   await page.getByRole('dialog').getByRole('textbox').fill(name);
   await page.keyboard.press('Enter');
   await page.getByRole('heading', {name}).waitFor();
-  await clickButton(page, 'Back');
+  await pressButton(page, 'Back');
 }
 
 async function readLastConfirmedBackupAt(phone: Phone) {
@@ -85,7 +86,7 @@ for (const {moment, isStored} of [
       await route.abort('connectionreset');
     });
 
-    await clickButton(page, 'Back up now');
+    await pressButton(page, 'Back up now');
 
     await expect(page.getByRole('alert')).toContainText(
       'The last backup failed',
@@ -96,7 +97,7 @@ for (const {moment, isStored} of [
     );
 
     await page.unroute(SNAPSHOTS_URL);
-    await clickButton(page, 'Back up now');
+    await pressButton(page, 'Back up now');
 
     await expect(page.getByText('No changes since then')).toBeVisible();
     const snapshots = await listServerSnapshots(server, account);
@@ -119,8 +120,8 @@ test('acceptance check 11: a second phone merges the latest snapshot, and later 
   await secondPhone.openApp({account});
 
   await openSettingsRow(secondPage, 'Account & Backup');
-  await clickButton(secondPage, /^Restore/);
-  await clickButton(secondPage, /5 places/);
+  await pressButton(secondPage, /^Restore/);
+  await pressButton(secondPage, /5 places/);
   await confirmRestore(secondPage, 'Merge');
 
   await expect(
@@ -163,7 +164,7 @@ test('warns when another installation has evicted the snapshot', async ({
   for (const placeCount of [1, 2, 3, 4, 5]) {
     await uploadOtherSnapshot(server, account, buildNumberedPlaces(placeCount));
   }
-  await clickButton(page, 'Back');
+  await pressButton(page, 'Back');
 
   await expect(
     getVisibleText(page, 'This phone’s backup is gone'),
@@ -193,10 +194,10 @@ test('deleting the account keeps local data', async ({page, phone, server}) => {
   await openAppAndBackUp(phone, await server.createAccount());
   const expectedRows = await readPlaceRows(phone);
 
-  await clickButton(page, 'Delete account and cloud data');
-  await clickButton(page, 'Delete account');
+  await pressButton(page, 'Delete account and cloud data');
+  await pressButton(page, 'Delete account');
   await page.getByText('Account deleted').waitFor();
-  await clickButton(page, 'Back');
+  await pressButton(page, 'Back');
 
   await expect(page.getByText('5 places, only on this phone')).toBeVisible();
   expect(await readPlaceRows(phone)).toEqual(expectedRows);

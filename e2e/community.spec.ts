@@ -7,6 +7,7 @@ import {
 } from './support/communityFlows';
 import {expect, test} from './support/fixtures';
 import {openPlace, pressButton} from './support/placeActions';
+import {openSavedTab} from './support/savedFlows';
 import {createUniqueEmail} from './support/serverClient';
 import {buildPlaceAddress} from '../dev/testing/builders';
 import {buildRecentPlaceSeed} from '../dev/testing/communityBuilders';
@@ -113,7 +114,7 @@ test('acceptance check 6: three saved places open in airplane mode', async ({
       note: `Ask at desk ${index}`,
     })),
   });
-  await page.getByRole('tab', {name: 'Saved'}).click();
+  await openSavedTab(page);
   for (const {name} of places) {
     await openPlace(page, name);
     await pressButton(page, 'Back');
@@ -126,7 +127,7 @@ test('acceptance check 6: three saved places open in airplane mode', async ({
   await phone.restartApp();
   const requestCount = phone.apiRequests.length;
 
-  await page.getByRole('tab', {name: 'Saved'}).click();
+  await openSavedTab(page);
   for (const [index, {name, pinLabel}] of places.entries()) {
     await openPlace(page, name);
     await expect(page.getByRole('heading', {name})).toBeVisible();

@@ -1,5 +1,4 @@
 import {
-  clickButton,
   confirmRestore,
   exportPlaces,
   getVisibleText,
@@ -8,6 +7,7 @@ import {
   submitRecoveryKey,
 } from './support/backupFlows';
 import {expect, test} from './support/fixtures';
+import {pressButton} from './support/placeActions';
 import {buildSamplePlaces} from '../dev/testing/samplePlaces';
 
 test('acceptance check 10: after a reinstall, only the correct key imports the export', async ({
@@ -23,7 +23,7 @@ test('acceptance check 10: after a reinstall, only the correct key imports the e
   });
   const rowsBeforeImport = await readPlaceRows(phone);
   await openSettingsRow(page, 'Import from a file');
-  await phone.pickFile(file, () => clickButton(page, 'Choose file'));
+  await phone.pickFile(file, () => pressButton(page, 'Choose file'));
 
   await submitRecoveryKey(page, 'AAAA-BBBB-CCCC-DDDD-EEEE-FFFF');
 
@@ -57,7 +57,7 @@ test('the key field stays visible in the height that a keyboard leaves', async (
   await openSettingsRow(page, 'Import from a file');
   await phone.pickFile(
     {name: 'doormark-2026-11-02-140000.json', text: '{}'},
-    () => clickButton(page, 'Choose file'),
+    () => pressButton(page, 'Choose file'),
   );
 
   await page.setViewportSize({width: 320, height: 290});

@@ -3,7 +3,8 @@ import type {Page} from '@playwright/test';
 import {formatCoordinates} from '@/models/coordinates';
 
 import {expect, test} from './support/fixtures';
-import {openPlace, pressButton} from './support/placeActions';
+import {openPlace, openSearchResult, pressButton} from './support/placeActions';
+import {openSavedTab} from './support/savedFlows';
 
 const NOTE = 'Use the gate on Mehring Way. Ring bell twice.';
 const RECENT_PLACE = {
@@ -20,12 +21,6 @@ async function startTapCounter(page: Page): Promise<() => Promise<number>> {
     return state;
   });
   return () => counter.evaluate(({tapCount}) => tapCount);
-}
-
-async function openSearchResult(page: Page) {
-  await page.getByRole('textbox', {name: 'Search an address'}).click();
-  await page.keyboard.insertText('100 Joe Nuxhall Way Cincinnati');
-  await openPlace(page, '100 Joe Nuxhall Way');
 }
 
 async function writeNote(page: Page) {
@@ -65,7 +60,7 @@ test('a new user saves a place with an entrance and a note, and finds all of it 
 
   await phone.setSwitches({isOffline: true});
   await phone.restartApp();
-  await page.getByRole('tab', {name: 'Saved'}).click();
+  await openSavedTab(page);
   await openPlace(page, 'Ballpark');
 
   await expect(page.getByRole('heading', {name: 'Ballpark'})).toBeVisible();

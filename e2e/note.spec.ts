@@ -1,15 +1,6 @@
-import type {Page} from '@playwright/test';
-
 import {expect, test} from './support/fixtures';
-import {openPlace, pressButton} from './support/placeActions';
+import {openSearchResult, pressButton} from './support/placeActions';
 import {getNoteField, getSavedRow, openSavedTab} from './support/savedFlows';
-
-async function openSearchResult(page: Page) {
-  await page
-    .getByRole('textbox', {name: 'Search an address'})
-    .fill('100 Joe Nuxhall Way Cincinnati');
-  await openPlace(page, 'approximate building location');
-}
 
 test.beforeEach(async ({page, phone}) => {
   await phone.openApp({settings: {selectedState: 'OH'}});

@@ -2,7 +2,7 @@ import {range} from 'es-toolkit';
 
 import {openSettingsRow} from './support/backupFlows';
 import {expect, test} from './support/fixtures';
-import {pressButton} from './support/placeActions';
+import {pressButton, resumeApp} from './support/placeActions';
 import {
   getFilterField,
   getSavedRow,
@@ -10,13 +10,6 @@ import {
   swipeRowLeft,
 } from './support/savedFlows';
 import {buildSamplePlaces} from '../dev/testing/samplePlaces';
-
-/** react-native-web reports this event as an AppState change to active. */
-function resumeApp(page) {
-  return page.evaluate(() =>
-    document.dispatchEvent(new Event('visibilitychange')),
-  );
-}
 
 test('acceptance check 1: a fresh offline installation shows the empty state and asks for no account', async ({
   page,

@@ -3,13 +3,13 @@ import {noop} from 'es-toolkit';
 import {buildNumberedPlaces} from '../../dev/testing/backup/backupBuilders';
 import {buildSamplePlaces} from '../../dev/testing/samplePlaces';
 import {
-  clickButton,
   openSettingsRow,
   SNAPSHOTS_URL,
   uploadOtherSnapshot,
 } from '../support/backupFlows';
 import {captureScene} from '../support/captureScene';
 import {test} from '../support/fixtures';
+import {pressButton} from '../support/placeActions';
 
 test('signed out', async ({page, phone}) => {
   await phone.openApp({
@@ -18,7 +18,7 @@ test('signed out', async ({page, phone}) => {
   await openSettingsRow(page, 'Account & Backup');
   await captureScene(page, 'backup-stopped');
 
-  await clickButton(page, 'Dismiss');
+  await pressButton(page, 'Dismiss');
   await captureScene(page, 'backup-signed-out');
 });
 
@@ -33,14 +33,14 @@ test('first backup', async ({page, phone, server}) => {
   await page.getByRole('switch').click();
   await captureScene(page, 'backup-enable');
 
-  await clickButton(page, 'Turn on and back up');
+  await pressButton(page, 'Turn on and back up');
   await page.getByText('No changes since then').waitFor();
   await captureScene(page, 'backup-confirmed');
 
   await page.route(SNAPSHOTS_URL, route =>
     route.request().method() === 'POST' ? undefined : route.fallback(),
   );
-  await clickButton(page, 'Back up now');
+  await pressButton(page, 'Back up now');
   await captureScene(page, 'backup-uploading');
 });
 
@@ -57,12 +57,12 @@ test('offline, with a long email address', async ({page, phone, server}) => {
   await openSettingsRow(page, 'Account & Backup');
   await captureScene(page, 'backup-failed');
 
-  await clickButton(page, /^Sign out/);
+  await pressButton(page, /^Sign out/);
   await captureScene(page, 'backup-sign-out');
 
-  await clickButton(page, 'Cancel');
-  await clickButton(page, 'Delete account and cloud data');
-  await clickButton(page, 'Delete account');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Delete account and cloud data');
+  await pressButton(page, 'Delete account');
   await captureScene(page, 'backup-delete-account-failed');
 });
 
@@ -74,9 +74,9 @@ test('account deletion with a revoked session', async ({
   const account = await server.createAccount();
   await phone.openApp({account});
   await openSettingsRow(page, 'Account & Backup');
-  await clickButton(page, 'Delete account and cloud data');
+  await pressButton(page, 'Delete account and cloud data');
   await server.callApi('POST', '/auth/sign-out', {token: account.token});
-  await clickButton(page, 'Delete account');
+  await pressButton(page, 'Delete account');
   await page.getByText('Your account may still exist').waitFor();
 
   await captureScene(page, 'backup-delete-account-unconfirmed');
@@ -91,11 +91,11 @@ test('snapshot from another installation', async ({page, phone, server}) => {
   await page.getByText('This account already has a backup').waitFor();
   await captureScene(page, 'backup-restore-offer');
 
-  await clickButton(page, 'Turn on and back up');
+  await pressButton(page, 'Turn on and back up');
   await page.getByText('Back up anyway').waitFor();
   await captureScene(page, 'backup-hold-prompt');
 
-  await clickButton(page, 'Close');
+  await pressButton(page, 'Close');
   await captureScene(page, 'backup-held');
 });
 
@@ -103,7 +103,7 @@ test('restore without a list', async ({page, phone, server}) => {
   const account = await server.createAccount();
   await phone.openApp({account});
   await openSettingsRow(page, 'Account & Backup');
-  await clickButton(page, /^Restore/);
+  await pressButton(page, /^Restore/);
   await page.getByText('No backups yet').waitFor();
   await captureScene(page, 'backup-restore-empty');
 
@@ -116,7 +116,7 @@ test('restore without a list', async ({page, phone, server}) => {
   await captureScene(page, 'backup-restore-error');
 
   await server.callApi('POST', '/auth/sign-out', {token: account.token});
-  await clickButton(page, 'Try again');
+  await pressButton(page, 'Try again');
   await page.getByText('Sign in to restore').waitFor();
   await captureScene(page, 'backup-restore-signed-out');
 });
@@ -131,7 +131,7 @@ test('restore list', async ({page, phone, server}) => {
   const pendingRoute = new Promise<{continue: () => Promise<void>}>(resolve =>
     page.route(SNAPSHOTS_URL, resolve),
   );
-  await clickButton(page, /^Restore/);
+  await pressButton(page, /^Restore/);
   await captureScene(page, 'backup-restore-loading');
 
   await (await pendingRoute).continue();
@@ -139,7 +139,7 @@ test('restore list', async ({page, phone, server}) => {
   await captureScene(page, 'backup-restore-list');
 
   await page.route(`${SNAPSHOTS_URL}/*`, noop);
-  await clickButton(page, /128 places/);
+  await pressButton(page, /128 places/);
   await captureScene(page, 'backup-restore-downloading');
 });
 
@@ -155,21 +155,21 @@ test('restore preview', async ({page, phone, server}) => {
     ],
   });
   await openSettingsRow(page, 'Account & Backup');
-  await clickButton(page, /^Restore/);
-  await clickButton(page, /1,280 places/);
+  await pressButton(page, /^Restore/);
+  await pressButton(page, /1,280 places/);
   await page.getByRole('checkbox').waitFor();
   await captureScene(page, 'backup-restore-modes');
 
-  await clickButton(page, 'Continue');
+  await pressButton(page, 'Continue');
   await captureScene(page, 'backup-restore-confirm-merge');
 
-  await clickButton(page, 'Go back');
+  await pressButton(page, 'Go back');
   await page.getByRole('radio', {name: /^Replace/}).click();
-  await clickButton(page, 'Continue');
+  await pressButton(page, 'Continue');
   await captureScene(page, 'backup-restore-confirm-replace');
 
   await phone.setSwitches({databaseMode: 'writes-fail'});
-  await clickButton(page, 'Replace');
+  await pressButton(page, 'Replace');
   await page.getByText('Nothing was changed').waitFor();
   await captureScene(page, 'backup-restore-failed');
 
@@ -178,7 +178,7 @@ test('restore preview', async ({page, phone, server}) => {
     const connection = await window.preview.fakes.sql.openConnection();
     connection.runTransaction(() => new Promise(() => {}));
   });
-  await clickButton(page, 'Continue');
-  await clickButton(page, 'Replace');
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Replace');
   await captureScene(page, 'backup-restore-applying');
 });

@@ -8,7 +8,7 @@ import {
 import {captureScene} from '../support/captureScene';
 import {fillContribution, openCommunityLayer} from '../support/communityFlows';
 import {expect, test} from '../support/fixtures';
-import {pressButton} from '../support/placeActions';
+import {openPlace, pressButton, resumeApp} from '../support/placeActions';
 
 const PINS_URL = '**/api/pins?*';
 const PLACE_SEED = buildRecentPlaceSeed({entrance: {}});
@@ -115,6 +115,31 @@ test('correction', async ({page, phone, server}) => {
 
   await pressButton(page, 'Close');
   await captureScene(page, 'community-contribute-discard');
+});
+
+test('Contribute before the pin is known', async ({page, phone, server}) => {
+  await page.route(PINS_URL, () => {});
+  await phone.openApp({...PLACE_SEED, account: await server.createAccount()});
+  await openPlace(page);
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Contribute');
+  await expect(page.getByLabel('Loading community pin').last()).toBeVisible();
+  await captureScene(page, 'community-contribute-loading');
+});
+
+test('correction with an expired session', async ({page, phone, server}) => {
+  await phone.openApp({...PLACE_SEED, account: await server.createAccount()});
+  await openCommunityLayer(page);
+  await pressButton(page, 'Suggest correction');
+  await fillContribution(phone, 'Dock on the alley');
+  await page.evaluate(key => {
+    localStorage.removeItem(key);
+    window.dispatchEvent(new StorageEvent('storage', {key}));
+  }, 'preview.credentials');
+  await resumeApp(page);
+  await expect(page.getByText('Sign in to send', {exact: true})).toBeVisible();
+  await expect(page.getByText('still on this phone')).toBeHidden();
+  await captureScene(page, 'community-contribute-signed-out');
 });
 
 test('queued correction', async ({page, phone, server}) => {

@@ -1,13 +1,13 @@
 import {CRASH_REPORT_PREFIX} from '../../dev/preview/previewControls';
 import {buildSamplePlaces} from '../../dev/testing/samplePlaces';
 import {
-  clickButton,
   exportPlaces,
   openSettingsRow,
   submitRecoveryKey,
 } from '../support/backupFlows';
 import {captureScene} from '../support/captureScene';
 import {test} from '../support/fixtures';
+import {pressButton} from '../support/placeActions';
 
 test('export', async ({page, phone}) => {
   await phone.openApp({places: buildSamplePlaces()});
@@ -15,10 +15,10 @@ test('export', async ({page, phone}) => {
   await page.getByText('Save your recovery key').waitFor();
   await captureScene(page, 'export-key');
 
-  await clickButton(page, 'I saved it');
+  await pressButton(page, 'I saved it');
   await captureScene(page, 'export-file');
 
-  await phone.captureSavedFile(() => clickButton(page, 'Save to Files'));
+  await phone.captureSavedFile(() => pressButton(page, 'Save to Files'));
   await captureScene(page, 'export-saved');
 });
 
@@ -30,11 +30,11 @@ test('second export, shared', async ({page, phone}) => {
     },
   });
   await openSettingsRow(page, 'Export encrypted file');
-  await clickButton(page, 'Copy key');
+  await pressButton(page, 'Copy key');
   await captureScene(page, 'export-new-key-copied');
 
-  await clickButton(page, 'I saved it');
-  await phone.captureSavedFile(() => clickButton(page, 'Share'));
+  await pressButton(page, 'I saved it');
+  await phone.captureSavedFile(() => pressButton(page, 'Share'));
   await captureScene(page, 'export-shared');
 });
 
@@ -42,18 +42,18 @@ test('canceled and failed save', async ({page, phone}) => {
   phone.errorMonitor.allowErrorsContaining(CRASH_REPORT_PREFIX);
   await phone.openApp({places: buildSamplePlaces()});
   await openSettingsRow(page, 'Export encrypted file');
-  await clickButton(page, 'I saved it');
+  await pressButton(page, 'I saved it');
   await page.evaluate(() => {
     window.preview.files.saveFile = async () => 'canceled';
   });
-  await clickButton(page, 'Save to Files');
+  await pressButton(page, 'Save to Files');
   await page.getByText('That copy was not saved').waitFor();
   await captureScene(page, 'export-save-canceled');
 
   await page.evaluate(() => {
     window.preview.files.saveFile = () => Promise.reject(new Error('ENOSPC'));
   });
-  await clickButton(page, 'Save to Files');
+  await pressButton(page, 'Save to Files');
   await page.getByText('Could not save the file').waitFor();
   await captureScene(page, 'export-save-failed');
 });
@@ -73,8 +73,8 @@ test('failed export', async ({page, phone}) => {
 test('leaving an unsaved export', async ({page, phone}) => {
   await phone.openApp({places: buildSamplePlaces()});
   await openSettingsRow(page, 'Export encrypted file');
-  await clickButton(page, 'I saved it');
-  await clickButton(page, 'Close');
+  await pressButton(page, 'I saved it');
+  await pressButton(page, 'Close');
 
   await captureScene(page, 'export-discard');
 });
@@ -104,7 +104,7 @@ test('import', async ({page, phone}) => {
   await openSettingsRow(page, 'Import from a file');
   await captureScene(page, 'export-import-start');
 
-  await phone.pickFile(file, () => clickButton(page, 'Choose file'));
+  await phone.pickFile(file, () => pressButton(page, 'Choose file'));
   await captureScene(page, 'export-import-key');
 
   await submitRecoveryKey(page, '7KQ2-M9XD-4TWH-B6RN-C3VF-8YGP');
@@ -121,7 +121,7 @@ test('refused files', async ({page, phone}) => {
   await openSettingsRow(page, 'Import from a file');
   await phone.pickFile(
     {name: 'doormark.json', text: '{"format": "entrance-export-v2"}'},
-    () => clickButton(page, 'Choose file'),
+    () => pressButton(page, 'Choose file'),
   );
   await submitRecoveryKey(page, '7KQ2-M9XD-4TWH-B6RN-C3VF-8YGP');
   await page.getByText('newer version of Doormark').waitFor();
@@ -134,7 +134,7 @@ test('refused files', async ({page, phone}) => {
       readText: async () => '',
     });
   });
-  await clickButton(page, 'Change file');
+  await pressButton(page, 'Change file');
   await page.getByText('over the 64 MB limit').waitFor();
   await captureScene(page, 'export-import-oversized');
 });

@@ -3,15 +3,12 @@ import type {Locator, Page} from '@playwright/test';
 import type {SnapshotSummary} from '@/models/backupSnapshot';
 
 import type {Phone} from './phone';
+import {pressButton} from './placeActions';
 import type {Account, ServerClient} from './serverClient';
 import {buildPayload} from '../../dev/testing/backup/backupBuilders';
 import type {PlaceSeed} from '../../dev/testing/seedDatabase';
 
 export const SNAPSHOTS_URL = '**/api/snapshots';
-
-export function clickButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', {name, exact: true}).click();
-}
 
 /** Screens lower in the stack stay in the document and can repeat the text. */
 export function getVisibleText(page: Page, text: string | RegExp): Locator {
@@ -23,7 +20,7 @@ export async function openSettingsRow(
   title: string,
 ): Promise<void> {
   await page.getByRole('tab', {name: 'Settings'}).click();
-  await clickButton(page, new RegExp(`^${title}`));
+  await pressButton(page, new RegExp(`^${title}`));
 }
 
 export function listServerSnapshots(
@@ -49,13 +46,13 @@ export async function exportPlaces(
 ): Promise<{file: {name: string; text: string}; recoveryKey: string}> {
   const {page} = phone;
   await openSettingsRow(page, 'Export encrypted file');
-  await clickButton(page, 'Copy key');
+  await pressButton(page, 'Copy key');
   const recoveryKey = await phone.readClipboard();
-  await clickButton(page, 'I saved it');
+  await pressButton(page, 'I saved it');
   const file = await phone.captureSavedFile(() =>
-    clickButton(page, 'Save to Files'),
+    pressButton(page, 'Save to Files'),
   );
-  await clickButton(page, 'Done');
+  await pressButton(page, 'Done');
   return {file, recoveryKey};
 }
 
@@ -64,7 +61,7 @@ export async function submitRecoveryKey(
   recoveryKey: string,
 ): Promise<void> {
   await page.getByRole('textbox', {name: 'Recovery key'}).fill(recoveryKey);
-  await clickButton(page, 'Unlock file');
+  await pressButton(page, 'Unlock file');
 }
 
 export async function confirmRestore(
@@ -72,8 +69,8 @@ export async function confirmRestore(
   modeLabel: 'Merge' | 'Replace',
 ): Promise<void> {
   await page.getByRole('radio', {name: new RegExp(`^${modeLabel}`)}).click();
-  await clickButton(page, 'Continue');
-  await clickButton(page, modeLabel);
+  await pressButton(page, 'Continue');
+  await pressButton(page, modeLabel);
   await page.getByText(/^(Restore|Import) complete/).waitFor();
 }
 

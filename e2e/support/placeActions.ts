@@ -27,3 +27,16 @@ export async function dragPin(
   });
   await page.mouse.up();
 }
+
+export async function openSearchResult(page: Page): Promise<void> {
+  await page.getByRole('textbox', {name: 'Search an address'}).click();
+  await page.keyboard.insertText('100 Joe Nuxhall Way Cincinnati');
+  await openPlace(page, 'approximate building location');
+}
+
+/** react-native-web reports this event as an AppState change to active. */
+export async function resumeApp(page: Page): Promise<void> {
+  await page.evaluate(() =>
+    document.dispatchEvent(new Event('visibilitychange')),
+  );
+}

@@ -2,13 +2,10 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {listPlaceRecords} from '@/database/placeRecords';
 
+import {pressButton} from '../../../dev/testing/backup/settingsNavigation';
 import {renderApp} from '../../../dev/testing/renderApp';
 
 const BUILDING = {lat: 39.68, lon: -83.93};
-
-async function pressButton(label) {
-  fireEvent.press(await screen.findByText(label));
-}
 
 async function openForm(mapMode = 'working') {
   const app = await renderApp({
