@@ -1,3 +1,4 @@
+import ssl
 from contextlib import contextmanager
 
 import pytest
@@ -44,7 +45,11 @@ def direct_client(stack, api_processes):
 def proxy_client(nginx, direct_client):
     """A signed-in client of nginx."""
     headers = {"Authorization": direct_client.headers["Authorization"]}
-    return ApiClient(nginx.process.port, ssl_context=nginx.create_ssl_context(), headers=headers)
+    ssl_context = nginx.create_ssl_context()
+    # TLS 1.3 sends session tickets after the handshake. websockets.sync reads them in one
+    # thread while another writes the request, and an SSLSocket is not thread-safe.
+    ssl_context.maximum_version = ssl.TLSVersion.TLSv1_2
+    return ApiClient(nginx.process.port, ssl_context=ssl_context, headers=headers)
 
 
 @pytest.fixture

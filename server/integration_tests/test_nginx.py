@@ -22,8 +22,10 @@ def admin_site_client(nginx):
     return ApiClient(nginx.admin_port, ssl_context=nginx.create_ssl_context())
 
 
-def test_serves_the_api_over_tls_with_hsts(proxy_client):
-    response = proxy_client.get_pin("unknown")
+def test_serves_the_api_over_tls_with_hsts(nginx):
+    client = ApiClient(nginx.process.port, ssl_context=nginx.create_ssl_context())
+
+    response = client.get_pin("unknown")
 
     assert response.json() == {"pin": None}
     assert response.headers["Strict-Transport-Security"].startswith("max-age=31536000")
